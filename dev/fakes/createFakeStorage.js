@@ -3,7 +3,7 @@ const KEY_PREFIX = 'storage:';
 const KEY_COUNT_LIMIT = 999;
 const VALUE_BYTE_LIMIT = 2 * 1024 * 1024;
 
-const textEncoder = new TextEncoder();
+const textEncoder = new globalThis.TextEncoder();
 
 function measureEntry([key, value]) {
   if (typeof value !== 'string') {
