@@ -1,0 +1,91 @@
+import Clock from 'lucide-react-native/icons/clock';
+import { View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import { getAlertTitle } from '../domain/alert';
+import { radii, spacing } from '../theme/metrics';
+import { createThemedStyles, useColors } from '../theme/theme';
+import { SEVERITY_APPEARANCE, STATUS_APPEARANCE } from './alertAppearance';
+import { AlertRowTime } from './AlertRowTime';
+import { AppText } from './AppText';
+import { Chip } from './Chip';
+import { IconBadge } from './IconBadge';
+
+/**
+ * Calls `onOpen(alertId)` when pressed. It uses gesture-handler's Pressable,
+ * which a surrounding swipe cancels.
+ */
+export function AlertRow({ alert, onOpen, ...pressableProps }) {
+  const styles = useStyles();
+  const colors = useColors();
+  const severity = SEVERITY_APPEARANCE[alert.severity];
+
+  return (
+    <Pressable
+      testID={`alert-row-${alert.id}`}
+      accessibilityRole="button"
+      onPress={() => onOpen(alert.id)}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      {...pressableProps}
+    >
+      <IconBadge icon={severity.icon} tone={severity.tone} shape="square" />
+      <View style={styles.content}>
+        <View style={styles.titleLine}>
+          <AppText variant="rowTitle" numberOfLines={3} style={styles.title}>
+            {getAlertTitle(alert)}
+          </AppText>
+          <AlertRowTime alert={alert} />
+        </View>
+        <View style={styles.statusLine}>
+          <AppText
+            variant="secondary"
+            color="textMuted"
+            numberOfLines={1}
+            style={styles.service}
+          >
+            <AppText variant="secondaryStrong" color={severity.tone}>
+              {severity.label}
+            </AppText>
+            {alert.service ? ` · ${alert.service}` : null}
+          </AppText>
+          <Chip {...STATUS_APPEARANCE[alert.status]} />
+        </View>
+        {alert.isUnsent && (
+          <View style={styles.unsentLine}>
+            <Clock size={14} color={colors.warning} />
+            <AppText variant="secondary" color="warning">
+              Not sent yet
+            </AppText>
+          </View>
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  pressed: { backgroundColor: colors.surfaceMuted },
+  content: { flex: 1, gap: spacing.xs },
+  titleLine: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+  },
+  title: { flex: 1, textAlign: 'left' },
+  statusLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  service: { flexGrow: 1, flexBasis: '40%' },
+  unsentLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+}));
