@@ -49,7 +49,14 @@ export function createAlertStore({ onChange = () => {} } = {}) {
     return saveRecord('alert.updated', appendEvent(record, event)).alert;
   }
 
-  function applyAction({ alertId, action, actor, note, idempotencyKey }) {
+  function applyAction({
+    alertId,
+    action,
+    actor,
+    note,
+    idempotencyKey,
+    shouldNotify = true,
+  }) {
     const record = records.get(alertId);
     if (!record) {
       return { status: 404, body: { error: 'not_found' } };
@@ -72,7 +79,11 @@ export function createAlertStore({ onChange = () => {} } = {}) {
       { type: to, actor, note: note || null, at },
       { status: to, ...getFields(actor, at) },
     );
-    return { status: 200, body: saveRecord('alert.updated', updatedRecord) };
+    records.set(alertId, updatedRecord);
+    if (shouldNotify) {
+      onChange('alert.updated', updatedRecord.alert);
+    }
+    return { status: 200, body: updatedRecord };
   }
 
   function listAlerts() {

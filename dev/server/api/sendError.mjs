@@ -1,0 +1,3 @@
+export function sendError(response, status, errorCode) {
+  response.status(status).json({ error: errorCode });
+}
