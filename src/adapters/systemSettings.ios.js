@@ -1,0 +1,14 @@
+import { Linking } from 'react-native';
+import { notificationSettings } from './notifications/notificationSettings';
+
+export const systemSettings = {
+  async readStatus() {
+    return { isSoundAllowed: await notificationSettings.isSoundAllowed() };
+  },
+
+  // Every setting that the app reports is under its own page in Settings.
+  openScreen: () => Linking.openSettings(),
+
+  // iOS prompts by itself at the first connection to a local address.
+  requestLocalNetworkPermission: async () => false,
+};
