@@ -1,0 +1,17 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Pagebell preview</title>
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="stylesheet" href="/page.css" />
+    <link rel="stylesheet" href="/phone.css" />
+    <link rel="stylesheet" href="/controls.css" />
+    <link rel="stylesheet" href="/tray.css" />
+    <script defer src="/dev/preview/index.bundle?platform=web"></script>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>
