@@ -1,0 +1,134 @@
+import { isOpenAlert } from '../../domain/alert';
+import { isHandledSince, mergeAlerts } from '../../domain/alertMerge';
+import { removeHandledAlerts } from '../../domain/burst';
+import { findExpiredAlertIds } from '../../domain/closedRange';
+import { mergeTimelines } from '../../domain/timelines';
+
+const MAX_REMOVAL_LOG_SIZE = 5000;
+
+/**
+ * The one path by which alerts enter and leave the state.
+ *
+ * Replies arrive out of order, so a caller takes a checkpoint before it sends a
+ * request and passes it with the reply. Changes after the checkpoint win.
+ */
+export function createAlertIngestion(scope) {
+  let removalCount = 0;
+  /** Alert id to the value of `removalCount` after its removal. */
+  let removalLog = new Map();
+
+  function createCheckpoint() {
+    return { removalCount, alertsById: scope.getState().alertsById };
+  }
+
+  function isRemovedAfter(checkpoint, alert) {
+    return (
+      isOpenAlert(alert) && removalLog.get(alert.id) > checkpoint.removalCount
+    );
+  }
+
+  function logRemovals(alertIds) {
+    removalCount += 1;
+    alertIds.forEach(alertId => removalLog.delete(alertId));
+    const entries = alertIds.map(alertId => [alertId, removalCount]);
+    removalLog = new Map(
+      [...removalLog, ...entries].slice(-MAX_REMOVAL_LOG_SIZE),
+    );
+  }
+
+  function commitAlerts({ alerts = [], removedIds = [], details = [], state }) {
+    const current = scope.getState();
+    const alertsById = mergeAlerts(current.alertsById, alerts, removedIds);
+    if (removedIds.length > 0) {
+      logRemovals(removedIds);
+    }
+    const affectedIds = new Set([...alerts.map(({ id }) => id), ...removedIds]);
+    const isHandled = ({ alertId, updatedAt }) =>
+      affectedIds.has(alertId) &&
+      (!alertsById.has(alertId) ||
+        isHandledSince(alertsById.get(alertId), updatedAt));
+    scope.setState({
+      alertsById,
+      timelines: mergeTimelines({ ...current, alertsById }, details),
+      ...removeHandledAlerts(current, isHandled),
+      ...state,
+    });
+  }
+
+  function findExpiredIds() {
+    const { alertsById, closedRange, visibleAlertId } = scope.getState();
+    return findExpiredAlertIds(alertsById, closedRange, Date.now()).filter(
+      alertId => alertId !== visibleAlertId,
+    );
+  }
+
+  function getNotifiedIds() {
+    const { notifiedAlerts, incomingCall } = scope.getState();
+    const entries = [...notifiedAlerts, ...(incomingCall?.alerts ?? [])];
+    return entries.map(({ alertId }) => alertId);
+  }
+
+  function findUnlistedIds(checkpoint, { alerts, omittedAlertCount }) {
+    const { alertsById, visibleAlertId } = scope.getState();
+    const keptIds = new Set([
+      ...alerts.map(({ id }) => id),
+      // The fetch of the visible detail reports what became of that alert.
+      visibleAlertId,
+      ...(omittedAlertCount > 0 ? getNotifiedIds() : []),
+    ]);
+    return [...alertsById.values()]
+      .filter(alert => isOpenAlert(alert) && !keptIds.has(alert.id))
+      .filter(alert => checkpoint.alertsById.get(alert.id) === alert)
+      .map(({ id }) => id);
+  }
+
+  // Each `state` parameter holds further changes to commit in the same update.
+  return {
+    createCheckpoint,
+
+    storeCache({ alertsById, timelines, metadata }) {
+      commitAlerts({
+        alerts: [...alertsById.values()],
+        state: { ...metadata, timelines, isCacheLoaded: true },
+      });
+      commitAlerts({ removedIds: findExpiredIds() });
+    },
+
+    storePushedAlert(alert) {
+      commitAlerts({ alerts: [alert] });
+    },
+
+    storeOpenList(checkpoint, reply, state) {
+      commitAlerts({
+        alerts: reply.alerts.filter(
+          alert => !isRemovedAfter(checkpoint, alert),
+        ),
+        removedIds: [
+          ...findUnlistedIds(checkpoint, reply),
+          ...findExpiredIds(),
+        ],
+        state,
+      });
+    },
+
+    storeClosedPage({ alerts }, state) {
+      commitAlerts({ alerts, state });
+    },
+
+    /** `replies` is a list of `{ checkpoint, alert, events }`. */
+    storeDetails(replies, state) {
+      const details = replies.filter(
+        ({ checkpoint, alert }) => !isRemovedAfter(checkpoint, alert),
+      );
+      const alerts = details.map(({ alert }) => alert);
+      commitAlerts({ alerts, details, state });
+    },
+
+    /** A 404 can precede the server's commit, so it never ends a page. */
+    removeMissingAlert(alertId) {
+      if (!getNotifiedIds().includes(alertId)) {
+        commitAlerts({ removedIds: [alertId] });
+      }
+    },
+  };
+}

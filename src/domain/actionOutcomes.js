@@ -1,0 +1,50 @@
+import { removeEntries } from './recentEntries';
+
+const MAX_FAILED_ACTION_COUNT = 1000;
+
+// An outcome is a pending action with the `result` of an attempt to send it.
+
+/** Returns the queue, the failures and the drafts after `outcomes`. */
+export function applyOutcomes(state, outcomes) {
+  const outcomesById = new Map(outcomes.map(outcome => [outcome.id, outcome]));
+  const pendingActions = state.pendingActions.flatMap(pendingAction => {
+    const outcome = outcomesById.get(pendingAction.id);
+    if (!outcome) {
+      return [pendingAction];
+    }
+    const { result, attempts } = outcome;
+    return result === 'queued' ? [{ ...pendingAction, attempts }] : [];
+  });
+  const resolvedAlertIds = outcomes
+    .filter(({ result, action }) => result === 'delivered' && action !== 'ack')
+    .map(({ alertId }) => alertId);
+  return {
+    pendingActions,
+    failedActions: addFailedActions(state, outcomes),
+    noteDrafts: removeEntries(state.noteDrafts, resolvedAlertIds),
+  };
+}
+
+/** A toast suffices for a conflict that the user sees: the alert is handled. */
+function addFailedActions({ failedActions, isForeground }, outcomes) {
+  const addedFailures = outcomes
+    .filter(({ result }) => result === 'failed')
+    .filter(({ reason }) => reason !== 'conflict' || !isForeground)
+    .map(({ id, alertId, alertTitle, action, reason, actor = null }) => ({
+      id,
+      alertId,
+      alertTitle,
+      action,
+      reason,
+      actor,
+      shouldNotify: reason === 'attemptLimit' || !isForeground,
+    }));
+  return addedFailures.length === 0
+    ? failedActions
+    : [...failedActions, ...addedFailures].slice(-MAX_FAILED_ACTION_COUNT);
+}
+
+/** Of an action's transient failures, only the first is worth a toast. */
+export function isReportable({ result, attempts }) {
+  return result !== 'queued' || attempts <= 1;
+}

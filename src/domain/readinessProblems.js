@@ -1,0 +1,100 @@
+const NO_PUSH_TITLE = 'Alerts won’t reach you by push';
+
+/** `settingsScreen` is the system screen that holds the fix, if there is one. */
+export const READINESS_PROBLEMS = {
+  permission: {
+    value: 'Not allowed',
+    title: NO_PUSH_TITLE,
+    advice: 'Notifications are turned off for Pagebell.',
+    fixLabel: 'Allow',
+    settingsScreen: 'notifications',
+  },
+  noDistributor: {
+    value: 'No distributor',
+    title: NO_PUSH_TITLE,
+    advice: 'Install a UnifiedPush distributor, such as ntfy.',
+    fixLabel: 'Install',
+    settingsScreen: 'pushDistributor',
+  },
+  noPushToken: {
+    value: 'Not registered',
+    title: NO_PUSH_TITLE,
+    advice: 'This phone couldn’t register with its push service.',
+    fixLabel: 'Retry',
+  },
+  unsentPushToken: {
+    value: 'Not sent',
+    title: NO_PUSH_TITLE,
+    advice: 'Your server doesn’t have this phone’s new push address yet.',
+    fixLabel: 'Retry',
+  },
+  sound: {
+    value: 'Off',
+    title: 'Alerts are silent',
+    advice: 'Turn on Sounds in Pagebell’s notification settings.',
+    fixLabel: 'Turn on',
+    settingsScreen: 'notifications',
+  },
+  callChannel: {
+    value: 'Silenced',
+    title: 'Alert calls are silenced',
+    advice: 'Give the “Alert calls” category a sound.',
+    fixLabel: 'Turn on',
+    settingsScreen: 'callChannel',
+  },
+  alertChannel: {
+    value: 'Blocked',
+    title: 'Alerts that don’t ring are hidden',
+    advice: 'Turn on the “Alerts” notification category.',
+    fixLabel: 'Turn on',
+    settingsScreen: 'alertChannel',
+  },
+  ringerMuted: {
+    value: 'Muted',
+    title: 'Your ringer is muted',
+    advice: 'Alert calls ring at the ringer’s volume.',
+    fixLabel: 'Unmute',
+    settingsScreen: 'sound',
+  },
+  ringerLow: {
+    value: 'Low',
+    title: 'Your ringer is quiet',
+    advice: 'Raise the ring volume so that a call wakes you.',
+    fixLabel: 'Turn up',
+    settingsScreen: 'sound',
+  },
+  doNotDisturb: {
+    value: 'On',
+    title: 'Do Not Disturb mutes alert calls',
+    advice: 'Turn it off, or add Pagebell as an exception.',
+    fixLabel: 'Change',
+    settingsScreen: 'doNotDisturb',
+  },
+  timeSensitive: {
+    value: 'Off',
+    title: 'A Focus will hide alerts',
+    advice: 'Allow Time Sensitive notifications for Pagebell.',
+    fixLabel: 'Turn on',
+    settingsScreen: 'notifications',
+  },
+  fullScreen: {
+    value: 'Off',
+    title: 'Calls won’t light up the screen',
+    advice: 'Allow full-screen notifications for Pagebell.',
+    fixLabel: 'Turn on',
+    settingsScreen: 'fullScreen',
+  },
+  battery: {
+    value: 'Restricted',
+    title: 'Battery saving can delay alerts',
+    advice: 'Set Pagebell’s battery use to unrestricted.',
+    fixLabel: 'Change',
+    settingsScreen: 'battery',
+  },
+  ringtone: {
+    value: 'Off',
+    title: 'The ringtone is off',
+    advice: 'Alert calls arrive as ordinary notifications.',
+    fixLabel: 'Turn on',
+  },
+};

@@ -1,0 +1,13 @@
+/** Returns a copy of `map` with `entry` last, limited to its `maxSize` latest. */
+export function setRecentEntry(map, entry, maxSize) {
+  const otherEntries = [...map].filter(([key]) => key !== entry[0]);
+  return new Map([...otherEntries, entry].slice(-maxSize));
+}
+
+/** Returns `map` without `keys`, or `map` itself when it has none of them. */
+export function removeEntries(map, keys) {
+  const presentKeys = keys.filter(key => map.has(key));
+  return presentKeys.length === 0
+    ? map
+    : new Map([...map].filter(([key]) => !presentKeys.includes(key)));
+}

@@ -1,0 +1,24 @@
+import { useShallow } from 'zustand/react/shallow';
+import {
+  selectAlert,
+  selectClosedAlerts,
+  selectConnectionStatus,
+  selectOpenAlerts,
+} from '../application/selectors';
+import { useApplicationState } from './useApplication';
+
+export function useOpenAlerts() {
+  return useApplicationState(selectOpenAlerts);
+}
+
+export function useClosedAlerts() {
+  return useApplicationState(useShallow(selectClosedAlerts));
+}
+
+export function useAlert(alertId) {
+  return useApplicationState(useShallow(state => selectAlert(state, alertId)));
+}
+
+export function useConnectionStatus() {
+  return useApplicationState(selectConnectionStatus);
+}
