@@ -1,0 +1,40 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useApplicationState } from '../../hooks/useApplication';
+import { useUiAdapters } from '../../hooks/useUiAdapters';
+import { createThemedStyles } from '../../theme/theme';
+import { ScannerOverlay } from './ScannerOverlay';
+import { useScanHandler } from './useScanHandler';
+import { useTorchButton } from './useTorchButton';
+
+export function CameraScanner({ hasPermission, onUnavailable }) {
+  const styles = useStyles();
+  const { QrCamera } = useUiAdapters();
+  const isFocused = useIsFocused();
+  const isForeground = useApplicationState(state => state.isForeground);
+  const [hasTorch, setHasTorch] = useState(false);
+  const isTorchOn = useTorchButton(hasTorch);
+  const { scanError, handleScan } = useScanHandler();
+  const isActive = isFocused && isForeground;
+
+  return (
+    <View style={styles.screen}>
+      {hasPermission && (
+        <QrCamera
+          isActive={isActive}
+          isTorchOn={isActive && isTorchOn}
+          onScan={handleScan}
+          onReady={device => setHasTorch(device.hasTorch)}
+          onUnavailable={onUnavailable}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <ScannerOverlay scanError={scanError} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.surfaceMuted },
+}));

@@ -1,0 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import { Button } from '../../components/Button';
+
+export function ManualEntryButton({ variant = 'secondary' }) {
+  const navigation = useNavigation();
+
+  return (
+    <Button
+      label="Enter manually"
+      icon={Keyboard}
+      variant={variant}
+      onPress={() => navigation.navigate('ManualEntry')}
+    />
+  );
+}

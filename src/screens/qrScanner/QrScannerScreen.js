@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { ColorSchemeContext } from '../../theme/theme';
+import { CameraDenied, CameraUnavailable } from './CameraErrors';
+import { CameraScanner } from './CameraScanner';
+import { useCameraPermission } from './useCameraPermission';
+
+function ScannerContent() {
+  const permission = useCameraPermission();
+  const [isCameraAvailable, setIsCameraAvailable] = useState(true);
+
+  if (permission === 'denied') {
+    return <CameraDenied />;
+  }
+  if (!isCameraAvailable) {
+    return <CameraUnavailable />;
+  }
+  return (
+    <CameraScanner
+      hasPermission={permission === 'granted'}
+      onUnavailable={() => setIsCameraAvailable(false)}
+    />
+  );
+}
+
+export function QrScannerScreen() {
+  return (
+    <ColorSchemeContext value="dark">
+      <ScannerContent />
+    </ColorSchemeContext>
+  );
+}

@@ -1,0 +1,29 @@
+import { useEffect, useState } from 'react';
+import { useApplicationState } from '../../hooks/useApplication';
+import { useUiAdapters } from '../../hooks/useUiAdapters';
+
+/** Asks for the camera on mount. Returns 'requesting', 'granted' or 'denied'. */
+export function useCameraPermission() {
+  const { cameraPermission } = useUiAdapters();
+  const isForeground = useApplicationState(state => state.isForeground);
+  const [status, setStatus] = useState(() =>
+    cameraPermission.isGranted() ? 'granted' : 'requesting',
+  );
+
+  useEffect(() => {
+    if (status === 'requesting') {
+      cameraPermission
+        .request()
+        .then(isGranted => setStatus(isGranted ? 'granted' : 'denied'));
+    }
+  }, [cameraPermission, status]);
+
+  // No event reports a permission that was granted in the system settings.
+  useEffect(() => {
+    if (isForeground && cameraPermission.isGranted()) {
+      setStatus('granted');
+    }
+  }, [cameraPermission, isForeground]);
+
+  return status;
+}

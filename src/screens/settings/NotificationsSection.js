@@ -1,0 +1,50 @@
+import BatteryMedium from 'lucide-react-native/icons/battery-medium';
+import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Clock from 'lucide-react-native/icons/clock';
+import Maximize from 'lucide-react-native/icons/maximize';
+import Moon from 'lucide-react-native/icons/moon';
+import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import { Card } from '../../components/Card';
+import { SectionLabel } from '../../components/SectionLabel';
+import { RingtoneRow } from './RingtoneRow';
+import { SettingsRow } from './SettingsRow';
+import { TestNotificationRow } from './TestNotificationRow';
+
+const ICON_BY_CHECK_ID = {
+  permission: Bell,
+  pushRegistration: RadioTower,
+  sound: Volume2,
+  callChannel: PhoneIncoming,
+  alertChannel: BellRing,
+  ringer: Volume2,
+  doNotDisturb: Moon,
+  timeSensitive: Clock,
+  fullScreen: Maximize,
+  battery: BatteryMedium,
+};
+
+export function NotificationsSection({ checks }) {
+  const systemChecks = checks.filter(check => check.id !== 'ringtone');
+
+  return (
+    <>
+      <SectionLabel>Notifications</SectionLabel>
+      <Card>
+        {systemChecks.map(({ id, label, value, problem }) => (
+          <SettingsRow
+            key={id}
+            icon={ICON_BY_CHECK_ID[id]}
+            label={label}
+            value={value}
+            valueColor={problem ? 'warning' : 'success'}
+          />
+        ))}
+        <RingtoneRow />
+        <TestNotificationRow />
+      </Card>
+    </>
+  );
+}

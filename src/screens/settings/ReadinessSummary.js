@@ -1,0 +1,65 @@
+import { useIsFocused } from '@react-navigation/native';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { IconBadge } from '../../components/IconBadge';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { spacing } from '../../theme/metrics';
+import { ReadinessProblem } from './ReadinessProblem';
+
+function describeReadiness(problemCount) {
+  if (problemCount === 0) {
+    return {
+      icon: BellRing,
+      tone: 'success',
+      title: 'Ready to wake you',
+      message: 'Send a test to hear how loud it rings',
+    };
+  }
+  return {
+    icon: TriangleAlert,
+    tone: 'warning',
+    title: 'Alerts may not wake you',
+    message:
+      problemCount === 1
+        ? '1 setting needs your attention'
+        : `${problemCount} settings need your attention`,
+  };
+}
+
+/** The overall result of `checks`, followed by each problem and its fix. */
+export function ReadinessSummary({ checks }) {
+  const isFocused = useIsFocused();
+  const failedChecks = checks.filter(check => check.problem);
+  const { icon, tone, title, message } = describeReadiness(failedChecks.length);
+  useAnnouncement(isFocused ? `${title}. ${message}` : null);
+
+  return (
+    <Card>
+      <View accessible style={styles.summary}>
+        <IconBadge icon={icon} tone={tone} size={40} />
+        <View style={styles.text}>
+          <AppText variant="rowTitle">{title}</AppText>
+          <AppText variant="secondary" color="textMuted">
+            {message}
+          </AppText>
+        </View>
+      </View>
+      {failedChecks.map(check => (
+        <ReadinessProblem key={check.id} check={check} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import Music from 'lucide-react-native/icons/music';
+import { StyleSheet, Switch, View } from 'react-native';
+import {
+  useApplication,
+  useApplicationState,
+} from '../../hooks/useApplication';
+import { useColors } from '../../theme/theme';
+import { PressableSettingsRow } from './SettingsRow';
+
+/** The whole row toggles, because a native switch is smaller than a touch target. */
+export function RingtoneRow() {
+  const colors = useColors();
+  const { setRingEnabled } = useApplication();
+  const ringEnabled = useApplicationState(state => state.ringEnabled);
+
+  return (
+    <PressableSettingsRow
+      role="switch"
+      icon={Music}
+      label="Ringtone"
+      isChecked={ringEnabled}
+      onPress={() => setRingEnabled(!ringEnabled)}
+      control={
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={ringEnabled}
+            thumbColor={colors.onPrimary}
+            trackColor={{ true: colors.primary, false: colors.textMuted }}
+            ios_backgroundColor={colors.textMuted}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
