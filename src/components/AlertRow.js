@@ -1,6 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import { View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { Pressable, View } from 'react-native';
 import { getAlertTitle } from '../domain/alert';
 import { radii, spacing } from '../theme/metrics';
 import { createThemedStyles, useColors } from '../theme/theme';
@@ -11,8 +10,8 @@ import { Chip } from './Chip';
 import { IconBadge } from './IconBadge';
 
 /**
- * Calls `onOpen(alertId)` when pressed. It uses gesture-handler's Pressable,
- * which a surrounding swipe cancels.
+ * Calls `onOpen(alertId)` when pressed. It uses React Native's Pressable because
+ * gesture-handler's does not hand accessibility actions to its iOS button.
  */
 export function AlertRow({ alert, onOpen, ...pressableProps }) {
   const styles = useStyles();

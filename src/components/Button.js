@@ -8,11 +8,19 @@ import {
 import { createThemedStyles, useColors } from '../theme/theme';
 import { AppText } from './AppText';
 
-/** `variant` is 'primary', 'secondary' or 'danger'. `icon` is a lucide component. */
+const LABEL_COLOR_BY_VARIANT = {
+  primary: 'onPrimary',
+  secondary: 'text',
+  danger: 'onPrimary',
+  inverse: 'background',
+};
+
+/** `icon` is a lucide component. Other props go to the Pressable. */
 export function Button({
   label,
   icon: Icon,
   variant = 'primary',
+  isLarge = false,
   isDisabled = false,
   isBusy = false,
   style,
@@ -20,7 +28,7 @@ export function Button({
 }) {
   const styles = useStyles();
   const colors = useColors();
-  const labelColor = variant === 'secondary' ? 'text' : 'onPrimary';
+  const labelColor = LABEL_COLOR_BY_VARIANT[variant];
 
   return (
     <Pressable
@@ -31,6 +39,7 @@ export function Button({
       style={({ pressed }) => [
         styles.button,
         styles[variant],
+        isLarge && styles.large,
         pressed && styles.pressed,
         isDisabled && styles.disabled,
         style,
@@ -38,9 +47,11 @@ export function Button({
       {...pressableProps}
     >
       {isBusy && <ActivityIndicator color={colors[labelColor]} />}
-      {Icon && !isBusy && <Icon size={20} color={colors[labelColor]} />}
+      {Icon && !isBusy && (
+        <Icon size={isLarge ? 24 : 20} color={colors[labelColor]} />
+      )}
       <AppText
-        variant="rowTitle"
+        variant={isLarge ? 'headline' : 'rowTitle'}
         color={labelColor}
         isCentered
         isTabular
@@ -66,6 +77,8 @@ const useStyles = createThemedStyles(colors => ({
   primary: { backgroundColor: colors.primary },
   secondary: { backgroundColor: colors.surfaceMuted },
   danger: { backgroundColor: colors.dangerFill },
+  inverse: { backgroundColor: colors.text },
+  large: { minHeight: 68, borderRadius: 20 },
   pressed: { opacity: PRESSED_OPACITY },
   disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },

@@ -5,7 +5,7 @@ import { createThemedStyles } from '../theme/theme';
 import { AppText } from './AppText';
 
 // The title is already large; at full scale it would leave no room for content.
-const MAX_TITLE_SCALE = 1.3;
+export const MAX_TITLE_SCALE = 1.3;
 
 /** A tab's large title, below the status bar. `badge` and `action` are elements. */
 export function TabHeader({ title, subtitle, isLive, badge, action }) {

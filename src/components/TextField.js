@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, TextInput, View } from 'react-native';
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { BUTTON_HEIGHT, radii, spacing } from '../theme/metrics';
 import { createThemedStyles, useColors } from '../theme/theme';
 import { MONOSPACE_FONT } from '../theme/typography';
@@ -18,11 +19,7 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
 
-  useEffect(() => {
-    if (error) {
-      AccessibilityInfo.announceForAccessibility(error);
-    }
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
@@ -88,6 +85,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.border,
+    outlineStyle: 'solid',
     outlineWidth: 0,
     backgroundColor: colors.surface,
     color: colors.text,

@@ -30,6 +30,11 @@ export function formatLongAge(time, now) {
   return `${age.count} ${age.name}${age.count === 1 ? '' : 's'} ago`;
 }
 
+/** The long age with minutes abbreviated: "2 min ago". */
+export function formatAge(time, now) {
+  return formatLongAge(time, now).replace(/minutes?/, 'min');
+}
+
 /** "15:09" or "03:09 PM", as the phone's locale has it. */
 export function formatClockTime(time) {
   return new Date(time).toLocaleTimeString(undefined, {

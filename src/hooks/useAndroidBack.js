@@ -2,11 +2,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** Consumes Android's Back while mounted. The caller that mounted last has priority. */
-export function useAndroidBack(onBack) {
+export function useAndroidBack(onBack, { isEnabled = true } = {}) {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || !isEnabled) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener(
@@ -17,5 +17,5 @@ export function useAndroidBack(onBack) {
       },
     );
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

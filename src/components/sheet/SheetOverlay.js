@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Pressable, StyleSheet } from 'react-native';
 import Animated, {
   Easing,
   FadeIn,
@@ -28,6 +28,11 @@ export function SheetOverlay({ onClose, ...panelProps }) {
   );
 
   useAndroidBack(onClose);
+
+  // KeyboardAvoidingView does not account for a keyboard that is already open.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   // A notification or a call can open another screen under the sheet.
   useEffect(() => {

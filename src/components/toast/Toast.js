@@ -29,7 +29,7 @@ const TONE_APPEARANCE = {
   error: { Icon: CircleAlert, color: darkColors.danger },
 };
 
-/** Draws the first queued toast. useToastTimer announces and dismisses it. */
+/** Draws the first queued toast. ToastTimer announces and dismisses it. */
 export function Toast() {
   const styles = useStyles();
   const { dismissToast } = useApplication();

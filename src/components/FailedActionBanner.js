@@ -1,0 +1,29 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { describeFailedAction } from '../domain/actionMessages';
+import { formatQuantity } from '../domain/numberFormat';
+import { Banner } from './Banner';
+
+/** Describes the latest of `failedActions` and counts the others. */
+export function FailedActionBanner({ failedActions, onDismiss, style }) {
+  if (failedActions.length === 0) {
+    return null;
+  }
+  const { title, body } = describeFailedAction(failedActions.at(-1));
+  const otherCount = failedActions.length - 1;
+
+  return (
+    <Banner
+      tone="danger"
+      icon={CircleAlert}
+      title={title}
+      detail={
+        otherCount > 0
+          ? `${formatQuantity(otherCount, 'other action')} also failed`
+          : null
+      }
+      message={body}
+      onDismiss={onDismiss}
+      style={style}
+    />
+  );
+}
