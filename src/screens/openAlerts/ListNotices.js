@@ -1,0 +1,84 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet } from 'react-native';
+import { Banner } from '../../components/Banner';
+import { FailedActionBanner } from '../../components/FailedActionBanner';
+import { formatQuantity } from '../../domain/numberFormat';
+import {
+  useApplication,
+  useApplicationState,
+} from '../../hooks/useApplication';
+import { useReadinessChecks } from '../../hooks/useReadiness';
+import { spacing } from '../../theme/metrics';
+
+/** The banners above the first row, most serious first. */
+export function ListNotices() {
+  const { dismissFailedActions } = useApplication();
+  const failedActions = useApplicationState(state => state.failedActions);
+  const hasStorageError = useApplicationState(state => state.hasStorageError);
+  const malformedCount = useApplicationState(
+    state => state.malformedAlertCount,
+  );
+  const omittedCount = useApplicationState(state => state.omittedAlertCount);
+
+  return (
+    <>
+      <FailedActionBanner
+        failedActions={failedActions}
+        onDismiss={() => dismissFailedActions()}
+        style={styles.banner}
+      />
+      <ReadinessBanner />
+      {hasStorageError && (
+        <Banner
+          icon={TriangleAlert}
+          title="Can’t save on this phone"
+          message="Unsent actions may be lost if the app closes, so free up some space."
+          style={styles.banner}
+        />
+      )}
+      {malformedCount > 0 && (
+        <Banner
+          icon={TriangleAlert}
+          title={`${formatQuantity(malformedCount, 'alert')} couldn’t be read`}
+          message="Check your server’s web interface for what’s missing here."
+          style={styles.banner}
+        />
+      )}
+      {omittedCount > 0 && (
+        <Banner
+          tone="info"
+          icon={Info}
+          title={`${formatQuantity(omittedCount, 'more alert')} on your server`}
+          message="The most urgent are listed here. See the rest in its web interface."
+          style={styles.banner}
+        />
+      )}
+    </>
+  );
+}
+
+function ReadinessBanner() {
+  const { fixReadinessProblem } = useApplication();
+  // Turning the ringtone off is the user's own choice, so only Settings mentions it.
+  const check = useReadinessChecks().find(
+    ({ id, problem }) => problem && id !== 'ringtone',
+  );
+
+  if (!check) {
+    return null;
+  }
+  return (
+    <Banner
+      icon={BellOff}
+      title={check.problem.title}
+      message={check.problem.advice}
+      actionLabel={check.problem.fixLabel}
+      onAction={() => fixReadinessProblem(check.id)}
+      style={styles.banner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ banner: { marginBottom: spacing.sm } });
