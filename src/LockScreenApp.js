@@ -1,0 +1,54 @@
+import { useEffect, useRef } from 'react';
+import { AppProviders } from './components/AppProviders';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { useApplication, useApplicationState } from './hooks/useApplication';
+import { IncomingCallScreen } from './screens/incomingCall/IncomingCallScreen';
+import { CrashScreen } from './screens/startup/CrashScreen';
+
+/** Android's root over the lock screen. It exposes the incoming call and nothing else. */
+export function LockScreenApp({ lockScreen, onError, ...providerProps }) {
+  return (
+    <AppProviders colorScheme="dark" {...providerProps}>
+      <ErrorBoundary Fallback={CrashScreen} onError={onError}>
+        <LockScreenCall lockScreen={lockScreen} />
+      </ErrorBoundary>
+    </AppProviders>
+  );
+}
+
+function LockScreenCall({ lockScreen }) {
+  const application = useApplication();
+  const incomingCall = useApplicationState(state => state.incomingCall);
+  const isLaunching = useApplicationState(state => state.phase === 'launching');
+  const isOpeningAppRef = useRef(false);
+
+  // openApp finishes the activity itself. Closing it first would cancel the unlock prompt.
+  useEffect(() => {
+    if (!incomingCall && !isLaunching && !isOpeningAppRef.current) {
+      lockScreen.close();
+    }
+  }, [incomingCall, isLaunching, lockScreen]);
+
+  function openApp() {
+    isOpeningAppRef.current = true;
+    lockScreen.openApp();
+  }
+
+  function acknowledgeAlert(alertId) {
+    if (incomingCall.alerts.length > 1) {
+      openApp();
+    }
+    application.acknowledgeIncomingCall(alertId);
+  }
+
+  function openAlert(alertId) {
+    openApp();
+    application.openIncomingCall(alertId);
+  }
+
+  return (
+    incomingCall && (
+      <IncomingCallScreen onAcknowledge={acknowledgeAlert} onOpen={openAlert} />
+    )
+  );
+}
