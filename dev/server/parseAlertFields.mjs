@@ -35,7 +35,6 @@ const FIELD_TYPES = {
   resolvedAt: TIME,
   resolvedBy: TEXT,
 };
-const REQUIRED_FIELDS = ['title', 'severity'];
 
 // Returns the known, non-empty fields of `entry`. Errors start with `location`.
 export function parseAlertFields(entry, location) {
@@ -54,10 +53,6 @@ export function parseAlertFields(entry, location) {
         `${location} has ${name} ${JSON.stringify(value)}; expected ${expected}`,
       );
     }
-  }
-  const missingName = REQUIRED_FIELDS.find(name => !fields[name]);
-  if (missingName) {
-    throw new Error(`${location} has no "${missingName}"`);
   }
   return fields;
 }

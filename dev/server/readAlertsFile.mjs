@@ -21,6 +21,9 @@ function parseAlerts(content) {
   if (!Array.isArray(entries)) {
     throw new Error('expected a JSON array of alerts');
   }
+  if (entries.length > 0 && !entries.some(entry => entry?.title)) {
+    throw new Error('no entry has a "title" field');
+  }
   const usedIds = new Set();
   return entries.map((entry, index) => {
     const location = `alert ${index + 1}`;

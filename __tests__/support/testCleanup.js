@@ -1,0 +1,12 @@
+const cleanupCallbacks = [];
+
+// Runs `callback` after the current test, the last registered one first.
+export function registerCleanup(callback) {
+  cleanupCallbacks.push(callback);
+}
+
+afterEach(async () => {
+  for (const callback of cleanupCallbacks.splice(0).reverse()) {
+    await callback();
+  }
+});
