@@ -12,12 +12,16 @@ export function createBackgroundTasks({ onError }) {
   let isRetryRequested = false;
   let isRunning = false;
 
-  async function finishRun(taskId) {
+  async function updateJob() {
+    if (!isRunning) {
+      await (isRetryRequested ? job.schedule() : job.cancel());
+    }
+  }
+
+  function finishRun(taskId) {
     isRunning = false;
     job.finishRun(taskId);
-    if (isRetryRequested) {
-      await job.schedule().catch(onError);
-    }
+    return updateJob().catch(onError);
   }
 
   async function handleRun(taskId) {
@@ -33,18 +37,14 @@ export function createBackgroundTasks({ onError }) {
   }
 
   return {
-    async scheduleRetry() {
+    scheduleRetry() {
       isRetryRequested = true;
-      if (!isRunning) {
-        await job.schedule();
-      }
+      return updateJob();
     },
 
-    async cancelRetry() {
+    cancelRetry() {
       isRetryRequested = false;
-      if (!isRunning) {
-        await job.cancel();
-      }
+      return updateJob();
     },
 
     onRetry: retries.subscribe,
