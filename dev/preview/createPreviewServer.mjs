@@ -17,6 +17,7 @@ export async function createPreviewServer({ port, devServer }) {
   };
   const app = express();
   app.use(express.static(path.join(import.meta.dirname, 'public')));
+  app.use(express.static(path.join(import.meta.dirname, '../../assets')));
   app.get('/config.json', (request, response) => response.json(config));
 
   const listener = app.listen(port, '127.0.0.1');

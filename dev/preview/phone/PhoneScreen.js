@@ -28,17 +28,15 @@ export function PhoneScreen({ simulator, hasSystemUi }) {
     phone.appState.isForeground,
   );
   const isLocked = hasSystemUi && !isForeground;
-  const InsetsProvider = hasSystemUi
-    ? SystemBarInsetsProvider
-    : SafeAreaProvider;
   const rootProps = {
     application,
     haptics: phone.haptics,
     onError: console.error,
+    InsetsProvider: hasSystemUi ? SystemBarInsetsProvider : SafeAreaProvider,
   };
 
   return (
-    <InsetsProvider>
+    <>
       <div className="screen-layer" inert={isLocked}>
         <App
           key={launchCount}
@@ -50,6 +48,6 @@ export function PhoneScreen({ simulator, hasSystemUi }) {
       </div>
       {isLocked && <LockScreen phone={phone} rootProps={rootProps} />}
       {hasSystemUi && <SystemBars store={store} />}
-    </InsetsProvider>
+    </>
   );
 }

@@ -9,6 +9,12 @@
 .screen-layer * {
   scrollbar-width: none;
 }
+.screen-layer :is(input, textarea) {
+  outline: none;
+}
+[data-testid='qr-camera'] {
+  background: radial-gradient(#475569, #0f172a);
+}
 
 .system-item {
   position: fixed;

@@ -40,6 +40,7 @@
   font-size: 12px;
 }
 button.tile {
+  text-align: start;
   color: var(--text);
 }
 button.tile:hover {
