@@ -5,14 +5,8 @@ const JOB_CONFIG = { minimumFetchInterval: 15 };
 
 export function createRetryJob({ onRun, onTimeout }) {
   return {
-    async schedule() {
-      try {
-        await BackgroundFetch.configure(JOB_CONFIG, onRun, onTimeout);
-      } catch {
-        // Background App Refresh is off: the next foreground sends the queue.
-      }
-    },
-
+    // Rejects when the user has turned Background App Refresh off.
+    schedule: () => BackgroundFetch.configure(JOB_CONFIG, onRun, onTimeout),
     cancel: () => BackgroundFetch.stop(),
     finishRun: taskId => BackgroundFetch.finish(taskId),
   };
