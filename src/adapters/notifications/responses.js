@@ -12,7 +12,7 @@ export function buildResponseData({ kind, postedAt, alertId, timeoutMs }) {
     kind,
     postedAt: String(postedAt),
     ...(alertId && { alertId }),
-    ...(timeoutMs && { expiresAt: String(postedAt + timeoutMs) }),
+    ...(timeoutMs && { expiresAt: String(Date.now() + timeoutMs) }),
   };
 }
 
