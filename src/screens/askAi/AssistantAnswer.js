@@ -6,9 +6,7 @@ export function AssistantAnswer({ text }) {
 
   return (
     <>
-      <AppText selectable variant="bodyLarge" color="textSecondary">
-        {text}
-      </AppText>
+      <AppText selectable>{text}</AppText>
       <AppText variant="secondary" color="textMuted">
         Written by your server’s assistant. It can be wrong.
       </AppText>

@@ -1,14 +1,14 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { memo, useMemo, useRef, useState } from 'react';
-import { RefreshControl, SectionList, StyleSheet, View } from 'react-native';
+import { memo, useMemo, useRef } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
 import { AlertRow } from '../../components/AlertRow';
+import { PullToRefresh } from '../../components/PullToRefresh';
 import { groupAlertsByDay } from '../../domain/alertsByDay';
 import {
   useApplication,
   useApplicationState,
 } from '../../hooks/useApplication';
 import { GUTTER, spacing } from '../../theme/metrics';
-import { useColors } from '../../theme/theme';
 import { ClosedListFooter } from './ClosedListFooter';
 import { ClosedListPlaceholder } from './ClosedListPlaceholder';
 import { DayHeader } from './DayHeader';
@@ -45,19 +45,11 @@ function buildSections(alerts) {
 }
 
 export function ClosedAlertList({ alerts }) {
-  const colors = useColors();
   const { refreshClosedAlerts, loadMoreClosedAlerts } = useApplication();
   const status = useApplicationState(state => state.closedList.status);
   const sections = useMemo(() => buildSections(alerts), [alerts]);
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const listRef = useRef(null);
   useScrollToTop(listRef);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await refreshClosedAlerts();
-    setIsRefreshing(false);
-  }
 
   // A failed page waits for Retry: its footer changes the content height,
   // which fires onEndReached again and would repeat the request in a loop.
@@ -78,13 +70,7 @@ export function ClosedAlertList({ alerts }) {
       onEndReached={loadNextPage}
       ListEmptyComponent={ClosedListPlaceholder}
       ListFooterComponent={alerts.length > 0 ? ClosedListFooter : null}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
-          tintColor={colors.textMuted}
-        />
-      }
+      refreshControl={<PullToRefresh onRefresh={refreshClosedAlerts} />}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect } from 'react';
@@ -38,6 +39,9 @@ export function PairingProgressScreen({ navigation, route }) {
   const { retryPairing, cancelPairing } = useApplication();
   const pairing = useApplicationState(state => state.pairing);
 
+  // A submitted token is spent, so the user stays to see the result.
+  usePreventRemove(pairing?.step === 'device' && !pairing.errorCode, () => {});
+
   useEffect(
     () => navigation.addListener('beforeRemove', () => cancelPairing()),
     [navigation, cancelPairing],
@@ -75,7 +79,6 @@ export function PairingProgressScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.md },
-  // maxHeight holds the steps in position when a failure adds text and buttons.
+  content: { justifyContent: 'center', paddingBottom: spacing.md },
   summary: { flexGrow: 0 },
 });

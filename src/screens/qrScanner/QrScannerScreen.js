@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+import { StatusBar } from 'react-native';
 import { ColorSchemeContext } from '../../theme/theme';
 import { CameraDenied, CameraUnavailable } from './CameraErrors';
 import { CameraScanner } from './CameraScanner';
@@ -23,8 +25,11 @@ function ScannerContent() {
 }
 
 export function QrScannerScreen() {
+  const isFocused = useIsFocused();
+
   return (
     <ColorSchemeContext value="dark">
+      {isFocused && <StatusBar barStyle="light-content" />}
       <ScannerContent />
     </ColorSchemeContext>
   );

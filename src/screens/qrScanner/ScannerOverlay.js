@@ -41,7 +41,11 @@ export function ScannerOverlay({ scanError }) {
         <View style={[styles.scrim, styles.bottomArea]}>
           <View style={styles.message}>
             {scanError ? (
-              <Banner icon={TriangleAlert} title={scanError} />
+              <Banner
+                icon={TriangleAlert}
+                title={scanError}
+                message="Scan the code in your profile, or enter the details manually."
+              />
             ) : (
               <AppText isCentered style={styles.hint}>
                 Point the camera at the code in your profile on the server.

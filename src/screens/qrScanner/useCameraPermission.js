@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { useApplicationState } from '../../hooks/useApplication';
+import { useApplication } from '../../hooks/useApplication';
 import { useUiAdapters } from '../../hooks/useUiAdapters';
 
 /** Asks for the camera on mount. Returns 'requesting', 'granted' or 'denied'. */
 export function useCameraPermission() {
   const { cameraPermission } = useUiAdapters();
-  const isForeground = useApplicationState(state => state.isForeground);
+  const { store } = useApplication();
   const [status, setStatus] = useState(() =>
     cameraPermission.isGranted() ? 'granted' : 'requesting',
   );
@@ -19,11 +19,16 @@ export function useCameraPermission() {
   }, [cameraPermission, status]);
 
   // No event reports a permission that was granted in the system settings.
-  useEffect(() => {
-    if (isForeground && cameraPermission.isGranted()) {
-      setStatus('granted');
-    }
-  }, [cameraPermission, isForeground]);
+  useEffect(
+    () =>
+      store.subscribe((state, previousState) => {
+        const hasResumed = state.isForeground && !previousState.isForeground;
+        if (hasResumed && cameraPermission.isGranted()) {
+          setStatus('granted');
+        }
+      }),
+    [cameraPermission, store],
+  );
 
   return status;
 }

@@ -20,6 +20,7 @@ export function ReadinessProblem({ check }) {
         label={fixLabel}
         accessibilityHint={advice}
         onPress={() => fixReadinessProblem(check.id)}
+        style={styles.button}
       />
     </View>
   );
@@ -33,5 +34,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     paddingVertical: spacing.md,
   },
+  button: { alignItems: 'flex-end' },
   text: { flexGrow: 1, flexBasis: '62%', gap: spacing.xxs },
 });

@@ -6,11 +6,18 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useApplicationState } from '../../hooks/useApplication';
 import { spacing } from '../../theme/metrics';
 import { ReadinessProblem } from './ReadinessProblem';
 
-function describeReadiness(problemCount) {
-  if (problemCount === 0) {
+function describeProblems(problemCount) {
+  return problemCount === 1
+    ? '1 setting needs your attention'
+    : `${problemCount} settings need your attention`;
+}
+
+function describeReadiness(problemCount, isOnline) {
+  if (problemCount === 0 && isOnline) {
     return {
       icon: BellRing,
       tone: 'success',
@@ -22,18 +29,21 @@ function describeReadiness(problemCount) {
     icon: TriangleAlert,
     tone: 'warning',
     title: 'Alerts may not wake you',
-    message:
-      problemCount === 1
-        ? '1 setting needs your attention'
-        : `${problemCount} settings need your attention`,
+    message: isOnline
+      ? describeProblems(problemCount)
+      : 'Connect this phone to a network',
   };
 }
 
 /** The overall result of `checks`, followed by each problem and its fix. */
 export function ReadinessSummary({ checks }) {
   const isFocused = useIsFocused();
+  const isOnline = useApplicationState(state => state.isOnline);
   const failedChecks = checks.filter(check => check.problem);
-  const { icon, tone, title, message } = describeReadiness(failedChecks.length);
+  const { icon, tone, title, message } = describeReadiness(
+    failedChecks.length,
+    isOnline,
+  );
   useAnnouncement(isFocused ? `${title}. ${message}` : null);
 
   return (

@@ -1,9 +1,11 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Send from 'lucide-react-native/icons/send';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   useApplication,
   useApplicationState,
 } from '../../hooks/useApplication';
+import { useColors } from '../../theme/theme';
 import { PressableSettingsRow } from './SettingsRow';
 
 const LABEL = 'Test notification';
@@ -23,13 +25,17 @@ const FAILURE_BY_STATUS = {
   },
   failed: {
     value: 'Couldn’t send',
-    advice: 'Check your connection to the server, then try again.',
+    advice: 'Check your connection, then try again.',
   },
 };
 
-function formatDuration(durationMs) {
+/** `durationMs` is null for a test that this process did not request. */
+function formatArrival(durationMs) {
+  if (durationMs === null) {
+    return 'Arrived';
+  }
   const seconds = Math.max(durationMs, MIN_DISPLAYED_DURATION_MS) / 1000;
-  return `${seconds.toFixed(1)} s`;
+  return `Arrived in ${seconds.toFixed(1)} s`;
 }
 
 function describeTestPush(testPush) {
@@ -40,13 +46,13 @@ function describeTestPush(testPush) {
     return { value: 'Waiting…', isBusy: true };
   }
   if (testPush.status === 'arrived') {
-    const value = `Arrived in ${formatDuration(testPush.durationMs)}`;
-    return { value, valueColor: 'success' };
+    return { value: formatArrival(testPush.durationMs), valueColor: 'success' };
   }
   return { ...FAILURE_BY_STATUS[testPush.status], valueColor: 'danger' };
 }
 
 export function TestNotificationRow() {
+  const colors = useColors();
   const { sendTestPush } = useApplication();
   const testPush = useApplicationState(state => state.testPush);
   const result = describeTestPush(testPush);
@@ -56,6 +62,7 @@ export function TestNotificationRow() {
     <PressableSettingsRow
       icon={Send}
       label={LABEL}
+      control={testPush && <RotateCw size={18} color={colors.link} />}
       onPress={() => sendTestPush()}
       {...result}
     />

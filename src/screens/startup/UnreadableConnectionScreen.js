@@ -8,21 +8,36 @@ import { EmptyState } from '../../components/EmptyState';
 import { ConfirmationSheet } from '../../components/sheet/ConfirmationSheet';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useApplication } from '../../hooks/useApplication';
-
-const TITLE = 'Can’t read your pairing';
+import { useRefresh } from '../../hooks/useRefresh';
 
 export function UnreadableConnectionScreen() {
   const insets = useSafeAreaInsets();
   const { retryLaunch, discardConnection } = useApplication();
   const [isConfirming, setIsConfirming] = useState(false);
-  useAnnouncement(TITLE);
+  const { isRefreshing, startRefresh } = useRefresh(retryLaunch);
+  const [hasRetried, setHasRetried] = useState(false);
+  const title = hasRetried
+    ? 'Still can’t read your pairing'
+    : 'Can’t read your pairing';
+  useAnnouncement(isRefreshing ? null : title);
+
+  // A successful retry unmounts this screen.
+  async function retryRead() {
+    await startRefresh();
+    setHasRetried(true);
+  }
 
   return (
     <ActionLayout
       topInset={insets.top}
       actions={
         <>
-          <Button label="Retry" icon={RotateCw} onPress={() => retryLaunch()} />
+          <Button
+            label="Retry"
+            icon={RotateCw}
+            isBusy={isRefreshing}
+            onPress={retryRead}
+          />
           <Button
             label="Pair again"
             variant="secondary"
@@ -34,7 +49,7 @@ export function UnreadableConnectionScreen() {
       <EmptyState
         icon={KeyRound}
         tone="warning"
-        title={TITLE}
+        title={title}
         message="This phone’s secure storage didn’t respond. Retry, and pair again only if it keeps failing."
       />
       <ConfirmationSheet

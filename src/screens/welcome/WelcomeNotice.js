@@ -18,7 +18,7 @@ const BANNER_BY_REASON = {
     icon: CloudOff,
     title: 'Unpaired on this phone only',
     message:
-      'The server couldn’t be reached, so remove this device in its web interface too.',
+      'Your server may still list this device, so remove it in the web interface too.',
   },
 };
 
