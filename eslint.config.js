@@ -29,7 +29,7 @@ const deviceLibraryImports = {
   message: 'Only src/adapters may import a device or network library.',
 };
 const reactImports = {
-  regex: '^(@?react|lucide-react|@gorhom|zustand$)',
+  regex: '^(@?react|lucide-react|zustand$)',
   message: 'This layer must run without React and React Native.',
 };
 

@@ -1,7 +1,6 @@
 const ESM_PACKAGES = [
   '@?react-native',
   '@react-navigation',
-  '@gorhom',
   'agent-base',
   'https-proxy-agent',
   'lucide-react-native',
