@@ -91,7 +91,7 @@ const useStyles = createThemedStyles(colors => ({
     color: colors.text,
     fontSize: 16,
   },
-  multiline: { height: 104, textAlignVertical: 'top' },
+  multiline: { height: 112, lineHeight: 22, textAlignVertical: 'top' },
   monospace: { fontFamily: MONOSPACE_FONT },
   focused: { borderColor: colors.link },
   invalid: { borderColor: colors.danger },

@@ -8,7 +8,7 @@ import {
   useApplication,
   useApplicationState,
 } from '../../hooks/useApplication';
-import { darkColors } from '../../theme/colors';
+import { darkColors, lightColors } from '../../theme/colors';
 import {
   FLOATING_SHADOW,
   GUTTER,
@@ -16,22 +16,22 @@ import {
   radii,
   spacing,
 } from '../../theme/metrics';
-import { createThemedStyles } from '../../theme/theme';
+import { createThemedStyles, useIsDarkTheme } from '../../theme/theme';
 import { AppText } from '../AppText';
 
 const ENTER_ANIMATION = FadeInDown.duration(180);
 
-// A toast is dark in both themes.
 const TONE_APPEARANCE = {
-  success: { Icon: Check, color: darkColors.success },
-  pending: { Icon: Clock, color: darkColors.warning },
-  warning: { Icon: TriangleAlert, color: darkColors.warning },
-  error: { Icon: CircleAlert, color: darkColors.danger },
+  success: { Icon: Check, color: 'success' },
+  pending: { Icon: Clock, color: 'warning' },
+  warning: { Icon: TriangleAlert, color: 'warning' },
+  error: { Icon: CircleAlert, color: 'danger' },
 };
 
 /** Draws the first queued toast. ToastTimer announces and dismisses it. */
 export function Toast() {
   const styles = useStyles();
+  const inverseColors = useIsDarkTheme() ? lightColors : darkColors;
   const { dismissToast } = useApplication();
   const toast = useApplicationState(state => state.toasts[0]);
 
@@ -48,10 +48,10 @@ export function Toast() {
         onPress={() => dismissToast(toast.id)}
         style={styles.toast}
       >
-        <Icon size={20} color={color} />
+        <Icon size={20} color={inverseColors[color]} />
         <AppText
           variant="bodyStrong"
-          color="onPrimary"
+          color="background"
           numberOfLines={5}
           style={styles.message}
         >
@@ -72,7 +72,7 @@ const useStyles = createThemedStyles(colors => ({
     marginBottom: spacing.md,
     padding: spacing.md,
     borderRadius: radii.button,
-    backgroundColor: colors.toast,
+    backgroundColor: colors.surfaceInverse,
     boxShadow: FLOATING_SHADOW,
   },
   message: { flex: 1 },

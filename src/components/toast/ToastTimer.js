@@ -8,8 +8,8 @@ import {
 const DURATION_MS_BY_TONE = {
   success: 3000,
   pending: 4000,
-  warning: 6000,
-  error: 8000,
+  warning: 5000,
+  error: 6000,
 };
 
 function selectVisibleToast(state) {

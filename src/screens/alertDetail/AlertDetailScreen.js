@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { ToastArea, ToastSpacer } from '../../components/toast/ToastArea';
 import { useAlert } from '../../hooks/useAlerts';
@@ -22,6 +23,7 @@ import { UnsentNote } from './UnsentNote';
 export function AlertDetailScreen({ route, navigation }) {
   const { alertId } = route.params;
   const { fetchAlert, watchAlertDetail } = useApplication();
+  const insetStyle = { height: useSafeAreaInsets().bottom };
   const alert = useAlert(alertId);
   const errorCode = useApplicationState(({ detailError }) =>
     detailError?.alertId === alertId ? detailError.code : null,
@@ -70,7 +72,7 @@ export function AlertDetailScreen({ route, navigation }) {
           <ToastSpacer />
         </ScrollView>
       </ToastArea>
-      {alert && <AlertActions alert={alert} />}
+      {alert ? <AlertActions alert={alert} /> : <View style={insetStyle} />}
     </View>
   );
 }

@@ -10,7 +10,11 @@ import { getAlertTitle } from '../../domain/alert';
 import { formatAge, formatLongAge } from '../../domain/timeFormat';
 import { spacing } from '../../theme/metrics';
 
+const LONG_TITLE_LENGTH = 90;
+
 export function AlertHeading({ alert }) {
+  const title = getAlertTitle(alert);
+
   return (
     <View style={styles.heading}>
       <View style={styles.chips}>
@@ -22,8 +26,12 @@ export function AlertHeading({ alert }) {
           spokenFormat={formatLongAge}
         />
       </View>
-      <AppText role="heading" variant="title" selectable>
-        {getAlertTitle(alert)}
+      <AppText
+        role="heading"
+        variant={title.length > LONG_TITLE_LENGTH ? 'headline' : 'title'}
+        selectable
+      >
+        {title}
       </AppText>
     </View>
   );

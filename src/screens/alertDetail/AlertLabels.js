@@ -5,6 +5,15 @@ import { TextButton } from '../../components/TextButton';
 import { KeyValueRow } from './KeyValueRow';
 
 const COLLAPSED_LABEL_COUNT = 3;
+const MAX_ALIGNED_NAME_LENGTH = 14;
+const MONOSPACE_CHARACTER_WIDTH = 8;
+
+function getNameColumnWidth(entries) {
+  const longestLength = Math.max(...entries.map(([name]) => name.length));
+  return (
+    Math.min(longestLength, MAX_ALIGNED_NAME_LENGTH) * MONOSPACE_CHARACTER_WIDTH
+  );
+}
 
 export function AlertLabels({ labels }) {
   const [isExpanded, setIsExpanded] = useState(false);
@@ -19,12 +28,20 @@ export function AlertLabels({ labels }) {
   if (entries.length === 0) {
     return null;
   }
+  const nameStyle = { minWidth: getNameColumnWidth(shownEntries) };
+
   return (
     <>
       <SectionLabel>Labels</SectionLabel>
       <Card>
         {shownEntries.map(([name, value]) => (
-          <KeyValueRow key={name} name={name} value={value} isMonospace />
+          <KeyValueRow
+            key={name}
+            name={name}
+            value={value}
+            isMonospace
+            nameStyle={nameStyle}
+          />
         ))}
         {isCollapsible && (
           <TextButton

@@ -32,7 +32,7 @@ export function DetailPlaceholder({ errorCode, onRetry, onBack }) {
         icon={CloudOff}
         tone="danger"
         title="Couldn’t load this alert"
-        message="Check your connection and that your server is running."
+        message="Check that this phone is online and that your server is running."
         action={{
           label: 'Retry',
           icon: RotateCw,

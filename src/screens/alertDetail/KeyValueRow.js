@@ -4,14 +4,14 @@ import { spacing } from '../../theme/metrics';
 import { LinkedText } from './LinkedText';
 
 /** The value moves below the name when the two do not fit on one line. */
-export function KeyValueRow({ name, value, isMonospace }) {
+export function KeyValueRow({ name, value, isMonospace, nameStyle }) {
   return (
     <View style={styles.row}>
       <AppText
         variant={isMonospace ? 'monospace' : 'secondary'}
         color="textMuted"
         selectable
-        style={styles.name}
+        style={[styles.name, nameStyle]}
       >
         {name}
       </AppText>

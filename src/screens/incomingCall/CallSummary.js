@@ -7,7 +7,7 @@ import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { incomingCallColors, lightColors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 
-const LONG_TITLE_LENGTH = 60;
+const LONG_TITLE_LENGTH = 52;
 
 export function CallSummary({ alert, otherAlertCount }) {
   const summaryRef = useScreenReaderFocus();
@@ -25,7 +25,7 @@ export function CallSummary({ alert, otherAlertCount }) {
       </View>
       <AppText
         variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'screenTitle'}
-        numberOfLines={5}
+        numberOfLines={4}
         isCentered
       >
         {title}

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: spacing.xl,
+    gap: 20,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.md,
   },

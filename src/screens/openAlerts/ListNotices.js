@@ -1,7 +1,7 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { FailedActionBanner } from '../../components/FailedActionBanner';
 import { formatQuantity } from '../../domain/numberFormat';
@@ -11,6 +11,8 @@ import {
 } from '../../hooks/useApplication';
 import { useReadinessChecks } from '../../hooks/useReadiness';
 import { spacing } from '../../theme/metrics';
+
+export const NOTICES_MIN_HEIGHT = spacing.xs;
 
 /** The banners above the first row, most serious first. */
 export function ListNotices() {
@@ -23,7 +25,7 @@ export function ListNotices() {
   const omittedCount = useApplicationState(state => state.omittedAlertCount);
 
   return (
-    <>
+    <View style={styles.notices}>
       <FailedActionBanner
         failedActions={failedActions}
         onDismiss={() => dismissFailedActions()}
@@ -55,7 +57,7 @@ export function ListNotices() {
           style={styles.banner}
         />
       )}
-    </>
+    </View>
   );
 }
 
@@ -81,4 +83,7 @@ function ReadinessBanner() {
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  notices: { paddingTop: NOTICES_MIN_HEIGHT },
+  banner: { marginBottom: spacing.sm },
+});

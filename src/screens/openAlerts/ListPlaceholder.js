@@ -58,7 +58,7 @@ export function ListPlaceholder({ filter, hasAlerts }) {
         icon={CloudOff}
         tone="danger"
         title="Couldn’t load alerts"
-        message="Check your connection and that your server is running."
+        message="Check that this phone is online and that your server is running."
         action={{
           label: 'Retry',
           icon: RotateCw,

@@ -1,35 +1,29 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { PullToRefresh } from '../../components/PullToRefresh';
 import { ToastSpacer } from '../../components/toast/ToastArea';
 import { useApplication } from '../../hooks/useApplication';
-import { GUTTER, spacing } from '../../theme/metrics';
-import { ListNotices } from './ListNotices';
+import { GUTTER } from '../../theme/metrics';
+import { ListNotices, NOTICES_MIN_HEIGHT } from './ListNotices';
 import { OpenAlertRow } from './OpenAlertRow';
+import { useFrozenValue } from './useFrozenValue';
 
 const ROW_TRANSITION = LinearTransition.duration(220);
-const FIRST_VISIBLE_ROW_ANCHOR = { minIndexForVisible: 0 };
-const SCROLLED_OFFSET = spacing.lg;
+const FIRST_VISIBLE_ITEM_ANCHOR = { minIndexForVisible: 0 };
 
-/** Returns `value`, or while `isFrozen` the last value from before. */
-function useFrozenValue(value, isFrozen) {
-  const lastValueRef = useRef(value);
+// The notices are an item because a list header cannot be the scroll anchor. At
+// the top they are, so a new first row pushes the others down and is seen.
+const NOTICES_ITEM = {};
 
-  useEffect(() => {
-    if (!isFrozen) {
-      lastValueRef.current = value;
-    }
-  }, [value, isFrozen]);
-
-  return isFrozen ? lastValueRef.current : value;
+function getItemKey(item) {
+  return item === NOTICES_ITEM ? 'notices' : `alert-${item.id}`;
 }
 
 /**
- * At the top, rows make way for an arriving alert. Once scrolled, the visible
- * rows are anchored instead, and during a swipe no row moves at all. A change
- * of `scrollResetKey` returns to the top.
+ * An arriving alert does not move the first visible item, and during a swipe no
+ * row moves at all. A change of `scrollResetKey` returns to the top.
  */
 export function OpenAlertList({
   alerts,
@@ -43,6 +37,7 @@ export function OpenAlertList({
   const [isScrolled, setIsScrolled] = useState(false);
   const [isSwiping, setIsSwiping] = useState(false);
   const shownAlerts = useFrozenValue(alerts, isSwiping);
+  const items = useMemo(() => [NOTICES_ITEM, ...shownAlerts], [shownAlerts]);
 
   useScrollToTop(listRef);
 
@@ -50,16 +45,19 @@ export function OpenAlertList({
     listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
-  const renderRow = useCallback(
-    ({ item }) => (
-      <OpenAlertRow
-        alert={item}
-        onOpen={onOpen}
-        onAcknowledge={acknowledge}
-        onResolve={onResolve}
-        onSwipingChange={setIsSwiping}
-      />
-    ),
+  const renderItem = useCallback(
+    ({ item }) =>
+      item === NOTICES_ITEM ? (
+        <ListNotices />
+      ) : (
+        <OpenAlertRow
+          alert={item}
+          onOpen={onOpen}
+          onAcknowledge={acknowledge}
+          onResolve={onResolve}
+          onSwipingChange={setIsSwiping}
+        />
+      ),
     [onOpen, acknowledge, onResolve],
   );
 
@@ -67,30 +65,35 @@ export function OpenAlertList({
     <Animated.FlatList
       ref={listRef}
       testID="open-alert-list"
-      data={shownAlerts}
-      renderItem={renderRow}
+      data={items}
+      keyExtractor={getItemKey}
+      renderItem={renderItem}
       windowSize={7}
+      // Animating the anchor's own position would scroll the list on every frame.
       itemLayoutAnimation={isScrolled ? undefined : ROW_TRANSITION}
       skipEnteringExitingAnimations
-      maintainVisibleContentPosition={
-        isScrolled ? FIRST_VISIBLE_ROW_ANCHOR : undefined
-      }
+      maintainVisibleContentPosition={FIRST_VISIBLE_ITEM_ANCHOR}
       // Android's clipping detaches the rows that anchoring and animations measure.
       removeClippedSubviews={false}
       onScroll={event =>
-        setIsScrolled(event.nativeEvent.contentOffset.y > SCROLLED_OFFSET)
+        setIsScrolled(event.nativeEvent.contentOffset.y >= NOTICES_MIN_HEIGHT)
       }
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={refresh} />}
-      ListHeaderComponent={ListNotices}
-      ListEmptyComponent={placeholder}
-      ListFooterComponent={ToastSpacer}
+      ListFooterComponent={
+        <>
+          {shownAlerts.length === 0 && placeholder}
+          <ToastSpacer />
+        </>
+      }
+      ListFooterComponentStyle={styles.footer}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: spacing.xs },
+  content: { flexGrow: 1, paddingHorizontal: GUTTER },
+  footer: { flexGrow: 1 },
 });
