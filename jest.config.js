@@ -1,5 +1,6 @@
 const ESM_PACKAGES = [
   '@?react-native',
+  '@apidevtools',
   '@react-navigation',
   'agent-base',
   'https-proxy-agent',

@@ -39,6 +39,7 @@ export function createApplication(adapters) {
   const store = createStore(() => ({
     ...createDeviceState(),
     ...createSessionState(),
+    appVersion: adapters.device.appVersion,
   }));
   const lifecycle = createLifecycle({ store, adapters });
   const { runInSession } = lifecycle;

@@ -25,11 +25,9 @@ export function applyOutcomes(state, outcomes) {
   };
 }
 
-/** A toast suffices for a conflict that the user sees: the alert is handled. */
 function addFailedActions({ failedActions, isForeground }, outcomes) {
   const addedFailures = outcomes
     .filter(({ result }) => result === 'failed')
-    .filter(({ reason }) => reason !== 'conflict' || !isForeground)
     .map(({ id, alertId, alertTitle, action, reason, actor = null }) => ({
       id,
       alertId,
@@ -42,6 +40,13 @@ function addFailedActions({ failedActions, isForeground }, outcomes) {
   return addedFailures.length === 0
     ? failedActions
     : [...failedActions, ...addedFailures].slice(-MAX_FAILED_ACTION_COUNT);
+}
+
+/** A toast is report enough for a conflict, because its alert is handled. */
+export function removeToastedConflicts(failedActions) {
+  return failedActions.filter(
+    ({ reason, shouldNotify }) => reason !== 'conflict' || shouldNotify,
+  );
 }
 
 /** Of an action's transient failures, only the first is worth a toast. */

@@ -53,7 +53,14 @@ export function addToBurst(
       isSilent: !isFirstPush || isSounding(incomingCall),
       isPresentedBySystem,
     }),
+    postedRevisions: isPresentedBySystem
+      ? new Map(state.postedRevisions).set(alert.id, getRevision(pushedAlert))
+      : state.postedRevisions,
   };
+}
+
+export function getRevision(notifiedAlert) {
+  return String(notifiedAlert.burstStartedAt);
 }
 
 /** An alert is notified once in each burst; a later burst replaces its entry. */

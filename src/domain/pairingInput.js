@@ -37,7 +37,8 @@ function parseServerUrl(input) {
     return { error: 'The address can’t contain spaces' };
   }
   const url = URL.parse(urlText);
-  if (!url || !HOSTNAME_PATTERN.test(url.hostname)) {
+  const hasSecondScheme = /^https?$/.test(url?.hostname);
+  if (!url || hasSecondScheme || !HOSTNAME_PATTERN.test(url.hostname)) {
     return { error: 'Enter an address like https://alerts.example.com' };
   }
   if (url.username || url.password) {

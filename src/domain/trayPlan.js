@@ -1,5 +1,5 @@
 import { compareSeverity, SEVERITIES } from './alert';
-import { MAX_NOTIFIED_ALERT_COUNT } from './burst';
+import { getRevision, MAX_NOTIFIED_ALERT_COUNT } from './burst';
 import { isSounding } from './incomingCall';
 import { planNotices } from './noticePlan';
 
@@ -23,9 +23,8 @@ export function planTray(state) {
     ...describeNotifiedAlert(entry),
     id: entry.alertId,
     kind: 'alert',
-    revision: String(entry.burstStartedAt),
+    revision: getRevision(entry),
     isSilent: entry.isSilent || isSounding(incomingCall),
-    isPresentedBySystem: entry.isPresentedBySystem,
   }));
   return [...alertNotifications, ...planNotices(state), ...planSummary(state)];
 }

@@ -1,6 +1,10 @@
 import pLimit from 'p-limit';
 import { describeOutcomes } from '../../domain/actionMessages';
-import { applyOutcomes, isReportable } from '../../domain/actionOutcomes';
+import {
+  applyOutcomes,
+  isReportable,
+  removeToastedConflicts,
+} from '../../domain/actionOutcomes';
 import { getQuotedTitle } from '../../domain/noticePlan';
 import { selectActionsByAlert, selectCanSend } from '../selectors';
 import { showToast } from '../toasts';
@@ -87,13 +91,12 @@ export function createActionSender(context) {
     }
   }
 
+  /** In the background, notifications report what went wrong. */
   function reportOutcomes() {
-    const hasFailure = unreportedOutcomes.some(
-      ({ result }) => result === 'failed',
-    );
-    const isRelevant = hasFailure || scope.getState().isForeground;
-    if (unreportedOutcomes.length > 0 && isRelevant) {
+    const { isForeground, failedActions } = scope.getState();
+    if (isForeground && unreportedOutcomes.length > 0) {
       showToast(scope, describeOutcomes(unreportedOutcomes));
+      scope.setState({ failedActions: removeToastedConflicts(failedActions) });
     }
     unreportedOutcomes = [];
   }

@@ -23,9 +23,9 @@ export function startNotificationTray({ scope, adapters, applyRing }) {
       await Promise.allSettled([notifications.cancel(id)]);
     }
     if (staleIds.length > 0) {
-      scope.setState({
-        postedRevisions: removeEntries(state.postedRevisions, staleIds),
-      });
+      scope.setState(({ postedRevisions }) => ({
+        postedRevisions: removeEntries(postedRevisions, staleIds),
+      }));
     }
   }
 
@@ -38,24 +38,22 @@ export function startNotificationTray({ scope, adapters, applyRing }) {
     if (!planned || !scope.isActive()) {
       return;
     }
-    const { revision, isPresentedBySystem, ...notification } = planned;
     const now = Date.now();
-    if (!isPresentedBySystem) {
-      if (isWithinWindow(now, lastPostedAt, POST_INTERVAL_MS)) {
-        const delayMs = lastPostedAt + POST_INTERVAL_MS - now;
-        cancelPostTimer?.();
-        cancelPostTimer = scope.setTrackedTimer(updateTray, delayMs);
-        return;
-      }
-      lastPostedAt = now;
-      // Without permission the post rejects; the readiness banner reports that.
-      await Promise.allSettled([
-        notifications.display({ ...notification, postedAt: now }),
-      ]);
+    if (isWithinWindow(now, lastPostedAt, POST_INTERVAL_MS)) {
+      const delayMs = lastPostedAt + POST_INTERVAL_MS - now;
+      cancelPostTimer?.();
+      cancelPostTimer = scope.setTrackedTimer(updateTray, delayMs);
+      return;
     }
-    scope.setState({
-      postedRevisions: new Map(state.postedRevisions).set(planned.id, revision),
-    });
+    lastPostedAt = now;
+    const { revision, ...notification } = planned;
+    // Without permission the post rejects; the readiness banner reports that.
+    await Promise.allSettled([
+      notifications.display({ ...notification, postedAt: now }),
+    ]);
+    scope.setState(({ postedRevisions }) => ({
+      postedRevisions: new Map(postedRevisions).set(planned.id, revision),
+    }));
   }
 
   async function updateBadge() {
