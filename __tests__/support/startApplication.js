@@ -40,10 +40,11 @@ export async function startApplication({
   let application = null;
 
   /** Starts a new process on the same phone and returns its application. */
-  async function restart() {
+  async function restart(onStoreCreated) {
     application?.stop();
     application = createApplication({ ...phone, serverClient, socketClient });
     runningApplications.add(application);
+    onStoreCreated?.(application.store);
     await application.start();
     await advanceTime();
     return application;
