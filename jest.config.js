@@ -3,6 +3,7 @@ const ESM_PACKAGES = [
   '@apidevtools',
   '@react-navigation',
   'agent-base',
+  'http_ece',
   'https-proxy-agent',
   'lucide-react-native',
   'p-limit',

@@ -121,7 +121,13 @@ export function createAlertIngestion(scope) {
         ({ checkpoint, alert }) => !isRemovedAfter(checkpoint, alert),
       );
       const alerts = details.map(({ alert }) => alert);
-      commitAlerts({ alerts, details, state });
+      const { detailError } = scope.getState();
+      const isErrorStale = alerts.some(({ id }) => id === detailError?.alertId);
+      commitAlerts({
+        alerts,
+        details,
+        state: { ...state, detailError: isErrorStale ? null : detailError },
+      });
     },
 
     /** A 404 can precede the server's commit, so it never ends a page. */

@@ -38,15 +38,13 @@ export function createAlertSync({
 
   async function fetchAlert(alertId) {
     await persistence.waitForCache();
-    const isVisible = () => scope.getState().visibleAlertId === alertId;
     const checkpoint = ingestion.createCheckpoint();
     try {
       const reply = await api.getAlert(alertId);
-      const state = isVisible() ? { detailError: null } : {};
-      ingestion.storeDetails([{ ...reply, checkpoint }], state);
+      ingestion.storeDetails([{ ...reply, checkpoint }]);
     } catch (error) {
       const code = error.code === 'notFound' ? 'notFound' : 'failed';
-      if (isVisible()) {
+      if (scope.getState().visibleAlertId === alertId) {
         scope.setState({ detailError: { alertId, code } });
       }
       if (code === 'notFound') {
