@@ -1,0 +1,71 @@
+import { AlertRow } from '../../../src/components/AlertRow';
+import {
+  advanceClock,
+  applyChange,
+  getListedIds,
+  getRowText,
+  renderOpenAlerts,
+  runRowAction,
+} from '../../support/alertScreens';
+import { buildAlerts } from '../../support/fixtures';
+
+jest.useFakeTimers();
+
+// The real row, wrapped to count its renders.
+jest.mock('../../../src/components/AlertRow', () => ({
+  AlertRow: jest.fn(
+    jest.requireActual('../../../src/components/AlertRow').AlertRow,
+  ),
+}));
+
+async function renderRows() {
+  const context = await renderOpenAlerts({ alerts: buildAlerts(5) });
+  AlertRow.mockClear();
+  return context;
+}
+
+function getRenderedIds() {
+  return AlertRow.mock.calls.map(([{ alert }]) => alert.id);
+}
+
+test('renders one row when one alert changes', async () => {
+  const { server } = await renderRows();
+
+  await applyChange(() => server.applyRemoteAction('a-3', 'acknowledge'));
+
+  expect(getRenderedIds()).toEqual(['a-3']);
+});
+
+test('renders no row on an unchanged refresh', async () => {
+  const { application } = await renderRows();
+
+  await applyChange(application.refresh);
+
+  expect(getRenderedIds()).toEqual([]);
+});
+
+test('does not render a row with a queued action when another is queued', async () => {
+  const { setOnline } = await renderRows();
+  await setOnline(false);
+
+  await runRowAction('a-1', 'acknowledge');
+  await runRowAction('a-2', 'acknowledge');
+
+  expect(getRenderedIds()).toEqual(['a-1', 'a-2']);
+});
+
+test('keeps ages current without rendering rows', async () => {
+  await renderRows();
+
+  await advanceClock(60_000);
+
+  expect(getRowText('a-1', '3m')).toBeOnTheScreen();
+  expect(getRenderedIds()).toEqual([]);
+});
+
+test('mounts only the first rows of 5,000 alerts', async () => {
+  await renderOpenAlerts({ alerts: buildAlerts(5000) });
+
+  expect(getListedIds()).toContain('a-1');
+  expect(getListedIds().length).toBeLessThan(50);
+});
