@@ -4,7 +4,7 @@ import { createBackgroundTasks } from '../../../src/adapters/backgroundTasks/bac
 
 jest.useFakeTimers();
 
-const { configure, finish, stop } = nativeModules.RNBackgroundFetch;
+const { finish, stop } = nativeModules.RNBackgroundFetch;
 const taskId = 'react-native-background-fetch';
 
 async function runAppRefresh(onRetry) {
