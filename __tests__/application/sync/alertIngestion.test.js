@@ -132,6 +132,20 @@ test('does not re-add an alert that was removed after its request began', async 
   expect(getOpenIds(getState())).toEqual([]);
 });
 
+test('keeps an alert that was stored after a 404 was sent', async () => {
+  const { application, server, getState } = await startApplication();
+  const releaseReply = server.deferNextReply('GET /alerts/a-1');
+  application.fetchAlert('a-1');
+  await advanceTime();
+  server.alertStore.addAlert(buildAlert());
+  await advanceTime();
+
+  releaseReply();
+  await advanceTime();
+
+  expect(getOpenIds(getState())).toEqual(['a-1']);
+});
+
 test('ignores a list that arrives after a later one', async () => {
   const { application, server, getState } = await startApplication();
   server.setSocketAvailable(false);

@@ -6,6 +6,10 @@ import { mergeTimelines } from '../../domain/timelines';
 
 const MAX_REMOVAL_LOG_SIZE = 5000;
 
+function isStoredAfter(checkpoint, alert) {
+  return checkpoint.alertsById.get(alert.id) !== alert;
+}
+
 /**
  * The one path by which alerts enter and leave the state.
  *
@@ -78,7 +82,7 @@ export function createAlertIngestion(scope) {
     ]);
     return [...alertsById.values()]
       .filter(alert => isOpenAlert(alert) && !keptIds.has(alert.id))
-      .filter(alert => checkpoint.alertsById.get(alert.id) === alert)
+      .filter(alert => !isStoredAfter(checkpoint, alert))
       .map(({ id }) => id);
   }
 
@@ -130,9 +134,14 @@ export function createAlertIngestion(scope) {
       });
     },
 
-    /** A 404 can precede the server's commit, so it never ends a page. */
-    removeMissingAlert(alertId) {
-      if (!getNotifiedIds().includes(alertId)) {
+    /** A 404 can precede the server's commit, so it never ends a call. */
+    removeMissingAlert(checkpoint, alertId) {
+      const alert = scope.getState().alertsById.get(alertId);
+      if (
+        alert &&
+        !isStoredAfter(checkpoint, alert) &&
+        !getNotifiedIds().includes(alertId)
+      ) {
         commitAlerts({ removedIds: [alertId] });
       }
     },

@@ -48,7 +48,7 @@ export function createAlertSync({
         scope.setState({ detailError: { alertId, code } });
       }
       if (code === 'notFound') {
-        ingestion.removeMissingAlert(alertId);
+        ingestion.removeMissingAlert(checkpoint, alertId);
       }
     }
   }
