@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { ActionLayout } from '../../components/ActionLayout';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -8,6 +8,7 @@ import { parsePairingForm } from '../../domain/pairingInput';
 import { useStartPairing } from '../../hooks/useStartPairing';
 import { spacing } from '../../theme/metrics';
 import { DiscardConfirmation } from './DiscardConfirmation';
+import { useFormFocus } from './useFormFocus';
 
 const EMPTY_FIELDS = { serverUrl: '', token: '' };
 const VERBATIM_INPUT_PROPS = {
@@ -27,9 +28,8 @@ export function ManualEntryScreen({ route }) {
   const startPairing = useStartPairing();
   const [fields, setFields] = useState(route.params?.values ?? EMPTY_FIELDS);
   const [errors, setErrors] = useState({});
-  const scrollViewRef = useRef(null);
-  const serverUrlRef = useRef(null);
-  const tokenRef = useRef(null);
+  const { serverUrlRef, tokenRef, scrollViewProps, measureServerUrlField } =
+    useFormFocus();
 
   function changeField(name, text) {
     setFields(current => ({ ...current, [name]: text }));
@@ -47,18 +47,9 @@ export function ManualEntryScreen({ route }) {
     }
   }
 
-  // On a small phone, the keyboard or an error can push the last field out of view.
-  function revealTokenField() {
-    if (tokenRef.current?.isFocused()) {
-      scrollViewRef.current.scrollToEnd();
-    }
-  }
-
   return (
     <ActionLayout
-      ref={scrollViewRef}
-      onLayout={revealTokenField}
-      onContentSizeChange={revealTokenField}
+      {...scrollViewProps}
       contentStyle={styles.form}
       actions={<Button label="Submit" onPress={submitForm} />}
     >
@@ -66,19 +57,21 @@ export function ManualEntryScreen({ route }) {
         You’ll find both in your profile on the server, under the mobile
         connection option.
       </AppText>
-      <TextField
-        {...VERBATIM_INPUT_PROPS}
-        ref={serverUrlRef}
-        label="Server URL"
-        placeholder="https://alerts.example.com"
-        keyboardType="url"
-        returnKeyType="next"
-        submitBehavior="submit"
-        value={fields.serverUrl}
-        error={errors.serverUrl}
-        onChangeText={text => changeField('serverUrl', text)}
-        onSubmitEditing={() => tokenRef.current.focus()}
-      />
+      <View onLayout={measureServerUrlField}>
+        <TextField
+          {...VERBATIM_INPUT_PROPS}
+          ref={serverUrlRef}
+          label="Server URL"
+          placeholder="https://alerts.example.com"
+          keyboardType="url"
+          returnKeyType="next"
+          submitBehavior="submit"
+          value={fields.serverUrl}
+          error={errors.serverUrl}
+          onChangeText={text => changeField('serverUrl', text)}
+          onSubmitEditing={() => tokenRef.current.focus()}
+        />
+      </View>
       <TextField
         {...VERBATIM_INPUT_PROPS}
         ref={tokenRef}

@@ -5,8 +5,8 @@ import { useApplicationState } from '../../hooks/useApplication';
 import { useUiAdapters } from '../../hooks/useUiAdapters';
 import { createThemedStyles } from '../../theme/theme';
 import { ScannerOverlay } from './ScannerOverlay';
+import { TorchButton } from './TorchButton';
 import { useScanHandler } from './useScanHandler';
-import { useTorchButton } from './useTorchButton';
 
 export function CameraScanner({ hasPermission, onUnavailable }) {
   const styles = useStyles();
@@ -14,7 +14,7 @@ export function CameraScanner({ hasPermission, onUnavailable }) {
   const isFocused = useIsFocused();
   const isForeground = useApplicationState(state => state.isForeground);
   const [hasTorch, setHasTorch] = useState(false);
-  const isTorchOn = useTorchButton(hasTorch);
+  const [isTorchOn, setIsTorchOn] = useState(false);
   const { scanError, handleScan } = useScanHandler();
   const isActive = isFocused && isForeground;
 
@@ -30,7 +30,12 @@ export function CameraScanner({ hasPermission, onUnavailable }) {
           style={StyleSheet.absoluteFill}
         />
       )}
-      <ScannerOverlay scanError={scanError} />
+      <ScannerOverlay
+        scanError={scanError}
+        torchButton={
+          hasTorch && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
+        }
+      />
     </View>
   );
 }

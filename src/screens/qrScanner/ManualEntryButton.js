@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { Button } from '../../components/Button';
 
-export function ManualEntryButton({ variant = 'secondary' }) {
+export function ManualEntryButton({ variant = 'secondary', style }) {
   const navigation = useNavigation();
 
   return (
@@ -11,6 +11,7 @@ export function ManualEntryButton({ variant = 'secondary' }) {
       icon={Keyboard}
       variant={variant}
       onPress={() => navigation.navigate('ManualEntry')}
+      style={style}
     />
   );
 }

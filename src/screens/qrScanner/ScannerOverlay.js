@@ -15,7 +15,7 @@ const MAX_FRAME_SIZE = 264;
 const MAX_FRAME_HEIGHT_RATIO = 0.38;
 
 /** Dims the camera picture around the frame, so that text on it stays legible. */
-export function ScannerOverlay({ scanError }) {
+export function ScannerOverlay({ scanError, torchButton }) {
   const styles = useStyles();
   const headerStyle = { height: useHeaderHeight() };
   const frameSize = Math.min(
@@ -33,10 +33,10 @@ export function ScannerOverlay({ scanError }) {
         contentContainerStyle={styles.content}
       >
         <View style={[styles.scrim, styles.topArea]} />
-        <View style={styles.frameRow}>
-          <View style={[styles.scrim, styles.sideArea]} />
+        <View style={styles.row}>
+          <View style={[styles.scrim, styles.flexible]} />
           <ScanFrame size={frameSize} hasError={scanError !== null} />
-          <View style={[styles.scrim, styles.sideArea]} />
+          <View style={[styles.scrim, styles.flexible]} />
         </View>
         <View style={[styles.scrim, styles.bottomArea]}>
           <View style={styles.message}>
@@ -54,8 +54,9 @@ export function ScannerOverlay({ scanError }) {
           </View>
         </View>
       </ScrollView>
-      <ActionBar style={styles.scrim}>
-        <ManualEntryButton />
+      <ActionBar style={[styles.scrim, styles.row]}>
+        <ManualEntryButton style={styles.flexible} />
+        {torchButton}
       </ActionBar>
     </>
   );
@@ -65,8 +66,8 @@ const useStyles = createThemedStyles(colors => ({
   scrim: { backgroundColor: colors.scrim },
   content: { flexGrow: 1 },
   topArea: { flexGrow: 3, minHeight: spacing.lg },
-  frameRow: { flexDirection: 'row' },
-  sideArea: { flex: 1 },
+  row: { flexDirection: 'row' },
+  flexible: { flex: 1 },
   bottomArea: { flexGrow: 2, alignItems: 'center', paddingHorizontal: GUTTER },
   // minHeight keeps the frame still when an error replaces the hint.
   message: {

@@ -6,9 +6,11 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import Moon from 'lucide-react-native/icons/moon';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { Card } from '../../components/Card';
 import { SectionLabel } from '../../components/SectionLabel';
+import { useColors } from '../../theme/theme';
 import { RingtoneRow } from './RingtoneRow';
 import { SettingsRow } from './SettingsRow';
 import { TestNotificationRow } from './TestNotificationRow';
@@ -27,6 +29,7 @@ const ICON_BY_CHECK_ID = {
 };
 
 export function NotificationsSection({ checks }) {
+  const colors = useColors();
   const systemChecks = checks.filter(check => check.id !== 'ringtone');
 
   return (
@@ -40,6 +43,9 @@ export function NotificationsSection({ checks }) {
             label={label}
             value={value}
             valueColor={problem ? 'warning' : 'success'}
+            control={
+              problem && <TriangleAlert size={18} color={colors.warning} />
+            }
           />
         ))}
         <RingtoneRow />

@@ -22,7 +22,7 @@ function describeReadiness(problemCount, isOnline) {
       icon: BellRing,
       tone: 'success',
       title: 'Ready to wake you',
-      message: 'Send a test to hear how loud it rings',
+      message: 'Send a test to hear it ring',
     };
   }
   return {

@@ -51,7 +51,9 @@ export function UnpairSection() {
       </Card>
       <ConfirmationSheet
         isOpen={isConfirming}
-        title="Unpair this phone?"
+        title={
+          unsentCount > 0 ? 'Unpair with unsent actions?' : 'Unpair this phone?'
+        }
         message="It stops getting alerts, and everything Pagebell saved on it is erased. To pair again, you’ll need a new code."
         confirmButton={{
           label: 'Unpair',

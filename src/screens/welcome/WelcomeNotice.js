@@ -17,8 +17,7 @@ const BANNER_BY_REASON = {
     tone: 'warning',
     icon: CloudOff,
     title: 'Unpaired on this phone only',
-    message:
-      'Your server may still list this device, so remove it in the web interface too.',
+    message: 'Remove this device in your server’s web interface too.',
   },
 };
 
