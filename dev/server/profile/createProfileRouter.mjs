@@ -10,7 +10,7 @@ export function createProfileRouter({ controls, caCertificate }) {
       renderProfilePage({
         url,
         token,
-        qrImageUrl: await QRCode.toDataURL(qrPayload, { scale: 10 }),
+        qrImageUrl: await QRCode.toDataURL(qrPayload),
         devices: controls.getState().devices,
         caFingerprint: new X509Certificate(caCertificate).fingerprint256,
       }),

@@ -35,7 +35,10 @@ export const PROFILE_STYLES = `
     letter-spacing: 0.06em; text-transform: uppercase;
   }
   .pairing { display: flex; flex-wrap: wrap; align-items: center; justify-content: center; gap: 20px 28px; }
-  .pairing img { width: 246px; max-width: 100%; border: 1px solid var(--border); border-radius: 12px; }
+  .pairing img {
+    width: 246px; max-width: 100%; image-rendering: pixelated;
+    border: 1px solid var(--border); border-radius: 12px;
+  }
   .pairing div { flex: 1 1 280px; }
   .fingerprint { font-size: 12px; }
   .chip {
