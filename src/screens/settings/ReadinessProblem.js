@@ -1,11 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TextButton } from '../../components/TextButton';
 import { useApplication } from '../../hooks/useApplication';
-import { spacing } from '../../theme/metrics';
+import { useRefresh } from '../../hooks/useRefresh';
+import { MIN_TARGET_SIZE, spacing } from '../../theme/metrics';
+import { useColors } from '../../theme/theme';
 
 export function ReadinessProblem({ check }) {
+  const colors = useColors();
   const { fixReadinessProblem } = useApplication();
+  const { isRefreshing: isFixing, startRefresh: startFix } = useRefresh(() =>
+    fixReadinessProblem(check.id),
+  );
   const { title, advice, fixLabel } = check.problem;
 
   return (
@@ -16,12 +22,21 @@ export function ReadinessProblem({ check }) {
           {advice}
         </AppText>
       </View>
-      <TextButton
-        label={fixLabel}
-        accessibilityHint={advice}
-        onPress={() => fixReadinessProblem(check.id)}
-        style={styles.button}
-      />
+      {isFixing ? (
+        <ActivityIndicator
+          accessible
+          aria-label="Checking"
+          color={colors.link}
+          style={styles.action}
+        />
+      ) : (
+        <TextButton
+          label={fixLabel}
+          accessibilityHint={advice}
+          onPress={startFix}
+          style={styles.action}
+        />
+      )}
     </View>
   );
 }
@@ -34,6 +49,10 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     paddingVertical: spacing.md,
   },
-  button: { alignItems: 'flex-end' },
+  action: {
+    minWidth: MIN_TARGET_SIZE,
+    minHeight: MIN_TARGET_SIZE,
+    alignItems: 'flex-end',
+  },
   text: { flexGrow: 1, flexBasis: '62%', gap: spacing.xxs },
 });
