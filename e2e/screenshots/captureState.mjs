@@ -2,6 +2,7 @@ import path from 'node:path';
 import { createDevServer } from '../../dev/server/createDevServer.mjs';
 import { createAppDriver } from '../support/createAppDriver.mjs';
 import { recordPageErrors } from '../support/recordPageErrors.mjs';
+import { SERVER_URL } from './states/steps.mjs';
 
 const KEYS_DIRECTORY = path.join(import.meta.dirname, '../../.dev-keys');
 const ANIMATION_DURATION_MS = 500;
@@ -24,12 +25,13 @@ export async function captureState({
     viewport,
     deviceScaleFactor: 2,
     colorScheme: 'dark',
+    locale: 'en-GB',
   });
   const pageErrors = recordPageErrors(page);
   const app = createAppDriver(page);
   const config = {
     runId: name,
-    serverUrl: server.url,
+    serverUrl: SERVER_URL,
     httpUrl: server.httpUrl,
   };
 

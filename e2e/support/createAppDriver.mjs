@@ -23,7 +23,6 @@ export function createAppDriver(page) {
     callControl,
     getRow,
     pressButton,
-    callServer: (...args) => callControl('callServer', ...args),
     openTab: name => page.getByRole('tab', { name }).click(),
     waitForText: text =>
       page.getByText(text).filter({ visible: true }).first().waitFor(),

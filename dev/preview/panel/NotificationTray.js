@@ -43,6 +43,7 @@ function NotificationCard({ notification, onPress }) {
 export function NotificationTray({ controls, state }) {
   const { isRinging, ringCount, notifications } = state;
   const isOffline = Boolean(state.faults.offline);
+  const hasFault = Object.values(state.faults).includes(true);
 
   return (
     <aside className="card tray" aria-label="Notification tray">
@@ -78,6 +79,12 @@ export function NotificationTray({ controls, state }) {
             />
           ))}
         </ul>
+      )}
+      {state.settingsScreen && hasFault && (
+        <p className="tray-note">
+          A phone would now show its system settings ({state.settingsScreen}).
+          Here, switch the fault off instead.
+        </p>
       )}
     </aside>
   );

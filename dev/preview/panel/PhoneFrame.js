@@ -19,6 +19,7 @@ export function PhoneFrame({ isRinging }) {
     (width - 2 * PAGE_PADDING) / FRAME_WIDTH,
     (height - 2 * PAGE_PADDING) / FRAME_HEIGHT,
   );
+  const scaleStyle = { transform: `scale(${scale})` };
   const boundsStyle = {
     width: FRAME_WIDTH * scale,
     height: FRAME_HEIGHT * scale,
@@ -26,7 +27,7 @@ export function PhoneFrame({ isRinging }) {
 
   return (
     <div className="phone-bounds" style={boundsStyle}>
-      <div className="phone" data-ringing={isRinging} style={{ scale }}>
+      <div className="phone" data-ringing={isRinging} style={scaleStyle}>
         <iframe title="Pagebell" src={getScreenUrl()} />
       </div>
     </div>

@@ -66,8 +66,10 @@ export function createDevControls(simulator) {
     },
 
     async pairDevice() {
-      const { url, token } = await callServer('issuePairingToken');
-      await store.getState().application.pair({ serverUrl: url, token });
+      const { token } = await callServer('issuePairingToken');
+      await store
+        .getState()
+        .application.pair({ serverUrl: config.serverUrl, token });
     },
 
     async scanPairingCode() {
@@ -96,6 +98,7 @@ export function createDevControls(simulator) {
         isRinging: phone.getDeviceState().isRinging,
         ringCount: phone.getDeviceState().ringCount,
         notifications: phone.notifications.getDisplayed(),
+        settingsScreen: phone.systemSettings.getOpenedScreens().at(-1),
       };
     },
   };

@@ -22,6 +22,13 @@
   line-height: 1.5;
   text-align: center;
 }
+.tray-note {
+  margin-top: auto;
+  padding: 12px 16px;
+  border-top: 1px solid var(--border);
+  color: var(--text-muted);
+  line-height: 1.4;
+}
 
 .tile {
   display: flex;

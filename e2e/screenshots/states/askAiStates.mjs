@@ -1,6 +1,6 @@
 import { openAlert, pairDevice, suspendRequests } from './steps.mjs';
 
-const TITLE = 'Card authorizations time out on pay-3';
+const TITLE = 'Card authorizations are timing out';
 
 function getPastTime(minuteCount) {
   return new Date(Date.now() - minuteCount * 60000).toISOString();

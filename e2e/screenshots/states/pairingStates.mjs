@@ -1,10 +1,15 @@
-import { suspendAdapterMethod, suspendRequests } from './steps.mjs';
+import { SERVER_URL, suspendAdapterMethod, suspendRequests } from './steps.mjs';
 
 function createFieldErrorState(url, token) {
   return async app => {
     await app.submitPairingForm({ url, token });
     await app.page.getByRole('alert').first().waitFor();
   };
+}
+
+function submitValidToken(app, server) {
+  const { token } = server.issuePairingToken();
+  return app.submitPairingForm({ url: SERVER_URL, token });
 }
 
 function waitForStep(app, label) {
@@ -44,39 +49,36 @@ export const PAIRING_STATES = {
 
   'pairing-step-server': async (app, server) => {
     await suspendRequests(app, /\/version$/);
-    await app.submitPairingForm(server.issuePairingToken());
+    await submitValidToken(app, server);
     await waitForStep(app, 'Checking the server');
   },
   'pairing-step-notifications': async (app, server) => {
     await suspendAdapterMethod(app, 'pushService', 'requestPermission');
-    await app.submitPairingForm(server.issuePairingToken());
+    await submitValidToken(app, server);
     await waitForStep(app, 'Setting up notifications');
   },
   'pairing-step-device': async (app, server) => {
     await suspendRequests(app, /\/pair$/);
-    await app.submitPairingForm(server.issuePairingToken());
+    await submitValidToken(app, server);
     await waitForStep(app, 'Pairing this phone');
   },
   'pairing-unreachable': async (app, server) => {
     await app.callControl('setOnline', false);
-    await app.submitPairingForm(server.issuePairingToken());
+    await submitValidToken(app, server);
     await app.waitForText('Server unreachable');
   },
-  'pairing-invalid-token': async (app, server) => {
-    await app.submitPairingForm({
-      ...server.issuePairingToken(),
-      token: 'old',
-    });
+  'pairing-invalid-token': async app => {
+    await app.submitPairingForm({ url: SERVER_URL, token: 'old' });
     await app.waitForText('Token invalid or expired');
   },
   'pairing-not-alerting-server': async (app, server) => {
     server.setSwitches({ failure: { status: 404, pathPattern: '/version' } });
-    await app.submitPairingForm(server.issuePairingToken());
+    await submitValidToken(app, server);
     await app.waitForText('Not an alerting server');
   },
   'pairing-certificate-error': async (app, server) => {
     await app.callControl('setFault', 'untrustedCertificate', true);
-    await app.submitPairingForm(server.issuePairingToken());
+    await submitValidToken(app, server);
     await app.waitForText('Certificate error');
   },
 };

@@ -1,3 +1,6 @@
+// An alias for display: the preview maps it to the dev server's loopback listener.
+export const SERVER_URL = 'https://alerts.example.com';
+
 // The titles of three of the dev server's sample alerts.
 export const CRITICAL_TITLE = 'Primary database is refusing new connections';
 export const HIGH_TITLE = 'Invoice worker restarted 7 times in 10 minutes';
@@ -10,7 +13,7 @@ export const LONG_TITLE =
 
 export async function pairDevice(app) {
   await app.callControl('pairDevice');
-  await app.waitForText('Live');
+  await app.waitForText(/^Live/);
   await app.page.getByLabel('Loading alerts').waitFor({ state: 'hidden' });
 }
 
