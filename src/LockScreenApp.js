@@ -9,14 +9,12 @@ import { CrashScreen } from './screens/startup/CrashScreen';
 export function LockScreenApp({ lockScreen, onError, ...providerProps }) {
   return (
     <AppProviders colorScheme="dark" {...providerProps}>
-      <ErrorBoundary Fallback={CrashScreen} onError={onError}>
-        <LockScreenCall lockScreen={lockScreen} />
-      </ErrorBoundary>
+      <LockScreenCall lockScreen={lockScreen} onError={onError} />
     </AppProviders>
   );
 }
 
-function LockScreenCall({ lockScreen }) {
+function LockScreenCall({ lockScreen, onError }) {
   const application = useApplication();
   const incomingCall = useApplicationState(state => state.incomingCall);
   const isLaunching = useApplicationState(state => state.phase === 'launching');
@@ -46,9 +44,15 @@ function LockScreenCall({ lockScreen }) {
     application.openIncomingCall(alertId);
   }
 
+  // The boundary is below the effect, so that a crashed call still closes.
   return (
-    incomingCall && (
-      <IncomingCallScreen onAcknowledge={acknowledgeAlert} onOpen={openAlert} />
-    )
+    <ErrorBoundary Fallback={CrashScreen} onError={onError}>
+      {incomingCall && (
+        <IncomingCallScreen
+          onAcknowledge={acknowledgeAlert}
+          onOpen={openAlert}
+        />
+      )}
+    </ErrorBoundary>
   );
 }

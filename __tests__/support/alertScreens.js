@@ -4,6 +4,8 @@ import { buildAlert, buildPushForAlert } from './fixtures';
 import { renderApp } from './renderApp';
 import { advanceTime, startApplication } from './startApplication';
 
+const DRAG_SETTLE_MS = 300;
+
 /** Applies a change from outside the UI, then lets `durationMs` pass. */
 export function applyChange(change, durationMs = 0) {
   return act(async () => {
@@ -79,8 +81,13 @@ export async function startDrag(testId, translation) {
   await applyChange(() => gesture.activate());
   await applyChange(() => gesture.update(translation));
 
+  async function finishDrag(emitLastEvent) {
+    await applyChange(emitLastEvent);
+    await advanceClock(DRAG_SETTLE_MS);
+  }
+
   return {
-    release: () => applyChange(() => gesture.end(translation), 300),
-    cancel: () => applyChange(() => gesture.cancel(translation), 300),
+    release: () => finishDrag(() => gesture.end(translation)),
+    cancel: () => finishDrag(() => gesture.cancel(translation)),
   };
 }

@@ -16,7 +16,7 @@ const TEXT_PAIRS = [
   ...TONES.map(tone => [tone, `${tone}Surface`]),
   ...['primary', 'dangerFill', 'successFill'].map(fill => ['onPrimary', fill]),
   ['text', 'surfaceSelected'],
-  ['background', 'surfaceInverse'],
+  ['onPrimary', 'toast'],
 ];
 
 /** WCAG 2 relative luminance of a `#rrggbb` colour. */

@@ -75,10 +75,11 @@ const useStyles = createThemedStyles(colors => ({
   content: { flex: 1, gap: spacing.xs },
   titleLine: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
-  title: { flex: 1, textAlign: 'left' },
+  title: { flexGrow: 1, flexBasis: '65%', textAlign: 'left' },
   statusLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

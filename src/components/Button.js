@@ -6,7 +6,10 @@ import {
   spacing,
 } from '../theme/metrics';
 import { createThemedStyles, useColors } from '../theme/theme';
-import { AppText } from './AppText';
+import { AppText, MAX_FONT_SCALE } from './AppText';
+
+// At this scale a large label is as big as a regular one at full scale.
+const MAX_LARGE_LABEL_SCALE = 1.75;
 
 const LABEL_COLOR_BY_VARIANT = {
   primary: 'onPrimary',
@@ -53,6 +56,7 @@ export function Button({
       <AppText
         variant={isLarge ? 'headline' : 'rowTitle'}
         color={labelColor}
+        maxFontSizeMultiplier={isLarge ? MAX_LARGE_LABEL_SCALE : MAX_FONT_SCALE}
         isCentered
         isTabular
         style={styles.label}

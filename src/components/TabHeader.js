@@ -2,10 +2,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, radii, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
+import { MAX_TITLE_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
-
-// The title is already large; at full scale it would leave no room for content.
-export const MAX_TITLE_SCALE = 1.3;
 
 /** A tab's large title, below the status bar. `badge` and `action` are elements. */
 export function TabHeader({ title, subtitle, isLive, badge, action }) {

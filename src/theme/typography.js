@@ -5,6 +5,9 @@ export const MONOSPACE_FONT = Platform.select({
   default: 'monospace',
 });
 
+// A screen title is already large; at full scale it would crowd out the content.
+export const MAX_TITLE_SCALE = 1.3;
+
 export const typography = {
   display: {
     fontSize: 36,

@@ -8,7 +8,7 @@ import {
   useApplication,
   useApplicationState,
 } from '../../hooks/useApplication';
-import { darkColors, lightColors } from '../../theme/colors';
+import { darkColors } from '../../theme/colors';
 import {
   FLOATING_SHADOW,
   GUTTER,
@@ -16,11 +16,12 @@ import {
   radii,
   spacing,
 } from '../../theme/metrics';
-import { createThemedStyles, useIsDarkTheme } from '../../theme/theme';
+import { createThemedStyles } from '../../theme/theme';
 import { AppText } from '../AppText';
 
 const ENTER_ANIMATION = FadeInDown.duration(180);
 
+// A toast is dark in both themes.
 const TONE_APPEARANCE = {
   success: { Icon: Check, color: 'success' },
   pending: { Icon: Clock, color: 'warning' },
@@ -31,7 +32,6 @@ const TONE_APPEARANCE = {
 /** Draws the first queued toast. ToastTimer announces and dismisses it. */
 export function Toast() {
   const styles = useStyles();
-  const inverseColors = useIsDarkTheme() ? lightColors : darkColors;
   const { dismissToast } = useApplication();
   const toast = useApplicationState(state => state.toasts[0]);
 
@@ -48,10 +48,10 @@ export function Toast() {
         onPress={() => dismissToast(toast.id)}
         style={styles.toast}
       >
-        <Icon size={20} color={inverseColors[color]} />
+        <Icon size={20} color={darkColors[color]} />
         <AppText
           variant="bodyStrong"
-          color="background"
+          color="onPrimary"
           numberOfLines={5}
           style={styles.message}
         >
@@ -69,10 +69,10 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: spacing.sm,
     marginHorizontal: GUTTER,
-    marginBottom: spacing.md,
+    marginBottom: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.button,
-    backgroundColor: colors.surfaceInverse,
+    backgroundColor: colors.toast,
     boxShadow: FLOATING_SHADOW,
   },
   message: { flex: 1 },

@@ -31,11 +31,7 @@ export function AlertActions({ alert }) {
   return (
     <ActionBar testID="alert-actions" hasSurface>
       {alert.isUnsent && (
-        <Banner
-          icon={Clock}
-          title="Not sent yet"
-          message="Your server may keep escalating until it arrives."
-        />
+        <Banner icon={Clock} title="Not sent yet" status="May still escalate" />
       )}
       {isActionAllowed(alert.status, 'resolve') && (
         <ButtonRow>

@@ -5,11 +5,15 @@ import { TextButton } from '../../components/TextButton';
 import { KeyValueRow } from './KeyValueRow';
 
 const COLLAPSED_LABEL_COUNT = 3;
+const MIN_ALIGNED_NAME_LENGTH = 11;
 const MAX_ALIGNED_NAME_LENGTH = 14;
 const MONOSPACE_CHARACTER_WIDTH = 8;
 
 function getNameColumnWidth(entries) {
-  const longestLength = Math.max(...entries.map(([name]) => name.length));
+  const longestLength = Math.max(
+    MIN_ALIGNED_NAME_LENGTH,
+    ...entries.map(([name]) => name.length),
+  );
   return (
     Math.min(longestLength, MAX_ALIGNED_NAME_LENGTH) * MONOSPACE_CHARACTER_WIDTH
   );

@@ -63,7 +63,7 @@ const useStyles = createThemedStyles(colors => ({
   iconColumn: { alignItems: 'center' },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   content: { flex: 1, gap: spacing.sm },
-  spaced: { paddingBottom: spacing.md },
+  spaced: { minHeight: 44, paddingBottom: spacing.md },
   titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,6 +6,7 @@ import { formatQuantity } from '../../domain/numberFormat';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { incomingCallColors, lightColors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
+import { MAX_TITLE_SCALE } from '../../theme/typography';
 
 const LONG_TITLE_LENGTH = 52;
 
@@ -26,6 +27,7 @@ export function CallSummary({ alert, otherAlertCount }) {
       <AppText
         variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'screenTitle'}
         numberOfLines={4}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
         isCentered
       >
         {title}

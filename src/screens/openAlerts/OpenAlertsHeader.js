@@ -2,13 +2,14 @@ import Search from 'lucide-react-native/icons/search';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
-import { MAX_TITLE_SCALE, TabHeader } from '../../components/TabHeader';
+import { TabHeader } from '../../components/TabHeader';
 import { formatCount, formatQuantity } from '../../domain/numberFormat';
 import { getServerHost } from '../../domain/pairingInput';
 import { useConnectionStatus } from '../../hooks/useAlerts';
 import { useApplicationState } from '../../hooks/useApplication';
 import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { MAX_TITLE_SCALE } from '../../theme/typography';
 
 export function OpenAlertsHeader({ alertCount, onSearch }) {
   const isLive = useConnectionStatus() === 'live';

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -7,7 +7,7 @@ import { useUiAdapters } from '../../hooks/useUiAdapters';
 export const ACTION_THRESHOLD = 88;
 
 const ACTIVATION_RANGE = [-12, 12];
-const RETURN_TIMING = { duration: 200 };
+const RETURN_DURATION_MS = 200;
 
 function getSwipeAction(offset) {
   'worklet';
@@ -29,7 +29,7 @@ export function useRowSwipe({
   onSwipingChange,
 }) {
   const { playThreshold } = useUiAdapters().haptics;
-  const [isDisplaced, setIsDisplaced] = useState(false);
+  const [phase, setPhase] = useState('idle');
   const offset = useSharedValue(0);
   const minOffset = isResolveAllowed ? -Infinity : 0;
   const maxOffset = isAcknowledgeAllowed ? Infinity : 0;
@@ -39,8 +39,7 @@ export function useRowSwipe({
     activeOffsetX: ACTIVATION_RANGE,
     failOffsetY: ACTIVATION_RANGE,
     onActivate: () => {
-      scheduleOnRN(setIsDisplaced, true);
-      scheduleOnRN(onSwipingChange, true);
+      scheduleOnRN(setPhase, 'dragging');
     },
     onUpdate: ({ translationX }) => {
       const nextOffset = clamp(translationX, minOffset, maxOffset);
@@ -54,16 +53,22 @@ export function useRowSwipe({
       if (action && !canceled) {
         scheduleOnRN(onAction, action);
       }
-      scheduleOnRN(onSwipingChange, false);
-      offset.set(
-        withTiming(0, RETURN_TIMING, isFinished => {
-          if (isFinished) {
-            scheduleOnRN(setIsDisplaced, false);
-          }
-        }),
-      );
+      scheduleOnRN(setPhase, 'returning');
+      offset.set(withTiming(0, { duration: RETURN_DURATION_MS }));
     },
   });
 
-  return { gesture, offset, isDisplaced };
+  useEffect(() => {
+    if (phase === 'dragging') {
+      onSwipingChange(true);
+      return () => onSwipingChange(false);
+    }
+    if (phase === 'returning') {
+      const timeout = setTimeout(() => setPhase('idle'), RETURN_DURATION_MS);
+      return () => clearTimeout(timeout);
+    }
+    return undefined;
+  }, [phase, onSwipingChange]);
+
+  return { gesture, offset, isDisplaced: phase !== 'idle' };
 }
