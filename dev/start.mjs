@@ -18,7 +18,7 @@ async function startServers(options) {
     devServer,
   });
 
-  console.log('Building the preview. The first build takes about a minute.');
+  console.log('Building the preview. The first build can take a minute.');
   await previewServer.buildBundle();
 
   console.log(`

@@ -59,7 +59,7 @@ test('pairs a fresh install through the fake camera', async () => {
 
 test('opens the alert whose notification is tapped in the tray', async () => {
   const { app, page, phone, server } = await openFramedPreview();
-  await app.pressButton('Lock the phone');
+  await app.pressButton('Lock');
   await server.callControl('triggerAlerts', {
     fields: { title: 'Fan stopped' },
   });

@@ -6,7 +6,7 @@ import { createConnectMiddleware } from 'metro';
 import { createMetroConfig } from './createMetroConfig.mjs';
 
 // Must match the script URL in public/index.html, so that both share one Metro build.
-const BUNDLE_PATH = '/dev/preview/index.bundle?platform=web';
+const BUNDLE_PATH = '/dev/preview/index.bundle?platform=web&dev=false';
 
 export async function createPreviewServer({ port, devServer }) {
   const config = {

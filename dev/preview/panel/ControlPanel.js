@@ -58,7 +58,7 @@ export function ControlPanel({ controls, state }) {
       <Section title="Teammates" hint="Someone else acts on the server">
         <CommandButtons commands={TEAM_COMMANDS} onRun={runCommand} />
       </Section>
-      <Section title="App" hint="Locking sends it to the background">
+      <Section title="App" hint="A locked phone runs it in the background">
         <CommandButtons commands={getAppCommands(state)} onRun={runCommand} />
       </Section>
       <Section title="Phone faults" hint="They last through a restart">

@@ -67,7 +67,7 @@ export function NotificationTray({ controls, state }) {
       {notifications.length === 0 ? (
         <div className="tray-empty">
           <Inbox size={28} strokeWidth={1.5} />
-          <p>Lock the phone and send an alert to see it arrive here.</p>
+          <p>Send an alert, and its notification appears here.</p>
         </div>
       ) : (
         <ul>

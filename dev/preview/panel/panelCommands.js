@@ -1,3 +1,4 @@
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import Bell from 'lucide-react-native/icons/bell';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
@@ -41,7 +42,14 @@ export const PUSH_COMMANDS = [
     ring: true,
     durationMs: 10000,
   }),
-  createServerCommand('Duplicate push', Copy, 'repeatLastPush'),
+  {
+    label: 'Duplicate push',
+    Icon: Copy,
+    async run(controls) {
+      await controls.callServer('triggerAlerts', { ring: true });
+      await controls.callServer('repeatLastPush');
+    },
+  },
   createServerCommand('Late push', Hourglass, 'sendLatePush'),
 ];
 
@@ -52,7 +60,15 @@ export const TEAM_COMMANDS = [
   createServerCommand('Resolve one', CheckCheck, 'applyRemoteAction', {
     action: 'resolve',
   }),
-  createServerCommand('Revoke the phone', ShieldOff, 'revokeDevices'),
+  {
+    label: 'Revoke the phone',
+    Icon: ShieldOff,
+    // The app learns of a revocation only from its next request.
+    async run(controls) {
+      await controls.callServer('revokeDevices');
+      await controls.pullToRefresh();
+    },
+  },
 ];
 
 export const PAIRING_COMMANDS = [
@@ -72,13 +88,18 @@ export const PAIRING_COMMANDS = [
 export function getAppCommands({ isForeground }) {
   return [
     {
-      label: isForeground ? 'Lock the phone' : 'Unlock the phone',
+      label: isForeground ? 'Lock' : 'Unlock',
       Icon: isForeground ? LockKeyhole : Smartphone,
       run: controls =>
         controls.setAppState(isForeground ? 'background' : 'active'),
     },
     {
-      label: 'Restart the app',
+      label: 'Refresh',
+      Icon: ArrowDownToLine,
+      run: controls => controls.pullToRefresh(),
+    },
+    {
+      label: 'Restart',
       Icon: RotateCw,
       run: controls => controls.restartApp(),
     },

@@ -36,6 +36,8 @@ export function createDevControls(simulator) {
     restartApp: simulator.launchApp,
     setOnline: isOnline => setFault('offline', !isOnline),
     setAppState: state => phone.appState.setForeground(state === 'active'),
+    // RefreshControl has no gesture in a browser.
+    pullToRefresh: () => store.getState().application.refresh(),
     setColorScheme: colorScheme => store.setState({ colorScheme }),
 
     async setServerSwitches(switches) {
@@ -86,17 +88,16 @@ export function createDevControls(simulator) {
     },
 
     getPanelState() {
-      const { application, faults, serverSwitches } = store.getState();
+      const { application, ...settings } = store.getState();
+      const { isRinging, ringCount } = phone.getDeviceState();
       return {
-        faults,
-        serverSwitches,
-        colorScheme: store.getState().colorScheme,
+        ...settings,
         profileUrl: config.profileUrl,
         platform: phone.device.platform,
         isPaired: application.store.getState().phase !== 'unpaired',
         isForeground: phone.appState.isForeground(),
-        isRinging: phone.getDeviceState().isRinging,
-        ringCount: phone.getDeviceState().ringCount,
+        isRinging,
+        ringCount,
         notifications: phone.notifications.getDisplayed(),
         settingsScreen: phone.systemSettings.getOpenedScreens().at(-1),
       };

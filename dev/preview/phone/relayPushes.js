@@ -16,9 +16,9 @@ export function relayPushes({ config, phone, store, readDeviceId }) {
 
   const eventSource = new EventSource(`${config.httpUrl}/dev/pushes`);
   eventSource.addEventListener('message', async event => {
-    const { deviceId, payload } = JSON.parse(event.data);
+    const { deviceId, payload, apnsRequest } = JSON.parse(event.data);
     if (deviceId === (await readDeviceId())) {
-      queuedPayloads.push(payload);
+      queuedPayloads.push(apnsRequest?.body ?? payload);
       flushQueue();
     }
   });

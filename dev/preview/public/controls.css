@@ -46,6 +46,9 @@
   grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
   gap: 8px;
 }
+.commands:has(> :nth-child(4):last-child) {
+  grid-template-columns: repeat(auto-fit, minmax(114px, 1fr));
+}
 .commands button {
   display: flex;
   align-items: center;

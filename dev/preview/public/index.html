@@ -9,9 +9,15 @@
     <link rel="stylesheet" href="/phone.css" />
     <link rel="stylesheet" href="/controls.css" />
     <link rel="stylesheet" href="/tray.css" />
-    <script defer src="/dev/preview/index.bundle?platform=web"></script>
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // React's development build has warnings, but renders at a third of the speed.
+      const isDev = new URLSearchParams(location.search).get('dev') === 'true';
+      const script = document.createElement('script');
+      script.src = `/dev/preview/index.bundle?platform=web&dev=${isDev}`;
+      document.body.append(script);
+    </script>
   </body>
 </html>

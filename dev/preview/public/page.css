@@ -127,8 +127,8 @@ body {
 
 .panel {
   display: grid;
-  flex: 1 1 700px;
-  grid-template-columns: 1fr minmax(240px, 34%);
+  flex: 1 1 590px;
+  grid-template-columns: 1fr minmax(228px, 34%);
   gap: 16px;
   max-width: 850px;
 }
@@ -170,7 +170,7 @@ body {
   text-decoration: underline;
 }
 
-@media (max-width: 740px) {
+@media (max-width: 630px) {
   .panel {
     grid-template-columns: 1fr;
   }
