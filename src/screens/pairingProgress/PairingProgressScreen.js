@@ -3,6 +3,7 @@ import Link from 'lucide-react-native/icons/link';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ActionLayout } from '../../components/ActionLayout';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -12,9 +13,12 @@ import {
   useApplication,
   useApplicationState,
 } from '../../hooks/useApplication';
-import { spacing } from '../../theme/metrics';
 import { PAIRING_FAILURES } from './pairingFailures';
 import { PairingSteps } from './PairingSteps';
+
+// The screen height that a failure fills. Centring on it in every state keeps
+// the title still when a failure adds its advice and buttons.
+const FAILURE_LAYOUT_HEIGHT = 720;
 
 function PairingSummary({ host, failure }) {
   const summary = failure
@@ -38,6 +42,8 @@ function PairingSummary({ host, failure }) {
 export function PairingProgressScreen({ navigation, route }) {
   const { retryPairing, cancelPairing } = useApplication();
   const pairing = useApplicationState(state => state.pairing);
+  const freeHeight = useSafeAreaFrame().height - FAILURE_LAYOUT_HEIGHT;
+  const offsetStyle = { paddingTop: Math.max(freeHeight / 2, 0) };
 
   // A submitted token is spent, so the user stays to see the result.
   usePreventRemove(pairing?.step === 'device' && !pairing.errorCode, () => {});
@@ -68,7 +74,7 @@ export function PairingProgressScreen({ navigation, route }) {
   );
 
   return (
-    <ActionLayout actions={failureActions} contentStyle={styles.content}>
+    <ActionLayout actions={failureActions} contentStyle={offsetStyle}>
       <PairingSummary
         host={getServerHost(pairing.serverUrl)}
         failure={failure}
@@ -79,6 +85,5 @@ export function PairingProgressScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', paddingBottom: spacing.md },
   summary: { flexGrow: 0 },
 });
