@@ -18,8 +18,9 @@ test('names the server, the user and the device', async () => {
 test('shows the app and server versions', async () => {
   const { phone } = await renderSettings();
 
-  expect(screen.getByText(phone.device.appVersion)).toBeOnTheScreen();
-  expect(screen.getByText('4.2.0')).toBeOnTheScreen();
+  expect(
+    screen.getByText(`Pagebell ${phone.device.appVersion} · Server 4.2.0`),
+  ).toBeOnTheScreen();
 });
 
 test('stays paired when the confirmation is cancelled', async () => {

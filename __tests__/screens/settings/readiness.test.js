@@ -87,7 +87,19 @@ test('counts a disabled ringtone among the problems', async () => {
   expect(screen.getByText('2 settings need your attention')).toBeOnTheScreen();
 });
 
-test('has a row for every check that either platform reports', async () => {
+test('counts a failed check on the collapsed row', async () => {
+  await renderSettings({
+    configure({ phone }) {
+      phone.systemSettings.readStatus = async () => ({ isSoundAllowed: false });
+    },
+  });
+
+  expect(
+    screen.getByRole('button', { name: 'Other checks', expanded: false }),
+  ).toHaveAccessibilityValue({ text: '1 of 2 OK' });
+});
+
+test('expands to a row for every check that either platform reports', async () => {
   const status = {
     isSoundAllowed: true,
     isTimeSensitiveAllowed: true,
@@ -99,11 +111,13 @@ test('has a row for every check that either platform reports', async () => {
     isDoNotDisturbBlocking: false,
     isBatteryRestricted: false,
   };
-  await renderSettings({
+  const { pressButton } = await renderSettings({
     configure({ phone }) {
       phone.systemSettings.readStatus = async () => status;
     },
   });
+
+  await pressButton('Other checks');
 
   for (const label of [
     'Permission',

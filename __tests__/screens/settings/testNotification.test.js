@@ -69,6 +69,15 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+test('withdraws the ready summary when the push does not arrive', async () => {
+  const { pressButton } = await renderSettings();
+  await pressButton(LABEL);
+
+  await advanceClock(30_000);
+
+  expect(screen.getByText('Alerts may not wake you')).toBeOnTheScreen();
+});
+
 test('announces the result', async () => {
   const { pressButton } = await renderSettings();
   await pressButton(LABEL);

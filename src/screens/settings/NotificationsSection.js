@@ -1,55 +1,57 @@
-import BatteryMedium from 'lucide-react-native/icons/battery-medium';
-import Bell from 'lucide-react-native/icons/bell';
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import Clock from 'lucide-react-native/icons/clock';
-import Maximize from 'lucide-react-native/icons/maximize';
-import Moon from 'lucide-react-native/icons/moon';
-import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
-import RadioTower from 'lucide-react-native/icons/radio-tower';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Volume2 from 'lucide-react-native/icons/volume-2';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import { useState } from 'react';
 import { Card } from '../../components/Card';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useColors } from '../../theme/theme';
+import { CheckRow } from './CheckRow';
 import { RingtoneRow } from './RingtoneRow';
-import { SettingsRow } from './SettingsRow';
+import { PressableSettingsRow } from './SettingsRow';
 import { TestNotificationRow } from './TestNotificationRow';
 
-const ICON_BY_CHECK_ID = {
-  permission: Bell,
-  pushRegistration: RadioTower,
-  sound: Volume2,
-  callChannel: PhoneIncoming,
-  alertChannel: BellRing,
-  ringer: Volume2,
-  doNotDisturb: Moon,
-  timeSensitive: Clock,
-  fullScreen: Maximize,
-  battery: BatteryMedium,
-};
+function OtherChecksRow({ checks, isExpanded, onPress }) {
+  const colors = useColors();
+  const passedCount = checks.filter(check => !check.problem).length;
+  const Chevron = isExpanded ? ChevronUp : ChevronDown;
+
+  return (
+    <PressableSettingsRow
+      icon={ListChecks}
+      label="Other checks"
+      value={`${passedCount} of ${checks.length} OK`}
+      valueColor={passedCount === checks.length ? 'success' : 'warning'}
+      control={<Chevron size={18} color={colors.textMuted} />}
+      isExpanded={isExpanded}
+      onPress={onPress}
+    />
+  );
+}
 
 export function NotificationsSection({ checks }) {
-  const colors = useColors();
-  const systemChecks = checks.filter(check => check.id !== 'ringtone');
+  const [isExpanded, setIsExpanded] = useState(false);
+  const permissionCheck = checks.find(check => check.id === 'permission');
+  const ringtoneCheck = checks.find(check => check.id === 'ringtone');
+  const otherChecks = checks.filter(
+    check => check !== permissionCheck && check !== ringtoneCheck,
+  );
 
   return (
     <>
       <SectionLabel>Notifications</SectionLabel>
       <Card>
-        {systemChecks.map(({ id, label, value, problem }) => (
-          <SettingsRow
-            key={id}
-            icon={ICON_BY_CHECK_ID[id]}
-            label={label}
-            value={value}
-            valueColor={problem ? 'warning' : 'success'}
-            control={
-              problem && <TriangleAlert size={18} color={colors.warning} />
-            }
-          />
-        ))}
-        <RingtoneRow />
+        {permissionCheck && <CheckRow check={permissionCheck} />}
+        <RingtoneRow problem={ringtoneCheck?.problem} />
         <TestNotificationRow />
+        {otherChecks.length > 0 && (
+          <OtherChecksRow
+            checks={otherChecks}
+            isExpanded={isExpanded}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        )}
+        {isExpanded &&
+          otherChecks.map(check => <CheckRow key={check.id} check={check} />)}
       </Card>
     </>
   );

@@ -10,40 +10,48 @@ import { useApplicationState } from '../../hooks/useApplication';
 import { spacing } from '../../theme/metrics';
 import { ReadinessProblem } from './ReadinessProblem';
 
-function describeProblems(problemCount) {
-  return problemCount === 1
-    ? '1 setting needs your attention'
-    : `${problemCount} settings need your attention`;
+const READY_SUMMARY = {
+  icon: BellRing,
+  tone: 'success',
+  title: 'Ready to wake you',
+  message: 'Send a test to hear it ring',
+};
+
+function buildWarning(message) {
+  const title = 'Alerts may not wake you';
+  return { icon: TriangleAlert, tone: 'warning', title, message };
 }
 
-function describeReadiness(problemCount, isOnline) {
-  if (problemCount === 0 && isOnline) {
-    return {
-      icon: BellRing,
-      tone: 'success',
-      title: 'Ready to wake you',
-      message: 'Send a test to hear it ring',
-    };
+function describeReadiness({ problemCount, isOnline, testPush }) {
+  if (!isOnline) {
+    return buildWarning('Connect this phone to a network');
   }
-  return {
-    icon: TriangleAlert,
-    tone: 'warning',
-    title: 'Alerts may not wake you',
-    message: isOnline
-      ? describeProblems(problemCount)
-      : 'Connect this phone to a network',
-  };
+  if (problemCount > 0) {
+    return buildWarning(
+      problemCount === 1
+        ? '1 setting needs your attention'
+        : `${problemCount} settings need your attention`,
+    );
+  }
+  if (['notArrived', 'noPushToken'].includes(testPush?.status)) {
+    return buildWarning('The last test never reached this phone');
+  }
+  return READY_SUMMARY;
 }
 
 /** The overall result of `checks`, followed by each problem and its fix. */
 export function ReadinessSummary({ checks }) {
   const isFocused = useIsFocused();
   const isOnline = useApplicationState(state => state.isOnline);
+  const testPush = useApplicationState(state => state.testPush);
   const failedChecks = checks.filter(check => check.problem);
-  const { icon, tone, title, message } = describeReadiness(
-    failedChecks.length,
+  // A row for the ringtone would move its switch from under the user's finger.
+  const listedChecks = failedChecks.filter(check => check.id !== 'ringtone');
+  const { icon, tone, title, message } = describeReadiness({
+    problemCount: failedChecks.length,
     isOnline,
-  );
+    testPush,
+  });
   useAnnouncement(isFocused ? `${title}. ${message}` : null);
 
   return (
@@ -57,7 +65,7 @@ export function ReadinessSummary({ checks }) {
           </AppText>
         </View>
       </View>
-      {failedChecks.map(check => (
+      {listedChecks.map(check => (
         <ReadinessProblem key={check.id} check={check} />
       ))}
     </Card>

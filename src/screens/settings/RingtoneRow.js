@@ -8,7 +8,7 @@ import { useColors } from '../../theme/theme';
 import { PressableSettingsRow } from './SettingsRow';
 
 /** The whole row toggles, because a native switch is smaller than a touch target. */
-export function RingtoneRow() {
+export function RingtoneRow({ problem }) {
   const colors = useColors();
   const { setRingEnabled } = useApplication();
   const ringEnabled = useApplicationState(state => state.ringEnabled);
@@ -18,6 +18,9 @@ export function RingtoneRow() {
       role="switch"
       icon={Music}
       label="Ringtone"
+      value={problem?.value}
+      valueColor="warning"
+      advice={problem?.advice}
       isChecked={ringEnabled}
       onPress={() => setRingEnabled(!ringEnabled)}
       control={

@@ -62,6 +62,7 @@ export function SettingsRow(contentProps) {
 export function PressableSettingsRow({
   role = 'button',
   isChecked,
+  isExpanded,
   onPress,
   ...contentProps
 }) {
@@ -73,6 +74,7 @@ export function PressableSettingsRow({
       aria-label={label}
       aria-valuetext={value}
       aria-checked={isChecked}
+      aria-expanded={isExpanded}
       aria-busy={isBusy}
       accessibilityHint={advice}
       disabled={isBusy}

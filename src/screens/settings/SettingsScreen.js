@@ -9,6 +9,7 @@ import { ConnectionSection } from './ConnectionSection';
 import { NotificationsSection } from './NotificationsSection';
 import { ReadinessSummary } from './ReadinessSummary';
 import { UnpairSection } from './UnpairSection';
+import { VersionFooter } from './VersionFooter';
 
 export function SettingsScreen() {
   const checks = useReadinessChecks();
@@ -24,6 +25,7 @@ export function SettingsScreen() {
           <NotificationsSection checks={checks} />
           <ConnectionSection />
           <UnpairSection />
+          <VersionFooter />
           <ToastSpacer />
         </ScrollView>
       </ToastArea>

@@ -16,7 +16,7 @@ const FAILURE_BY_STATUS = {
   notArrived: {
     value: 'Didn’t arrive',
     advice:
-      'Check the settings above and try again, or ask your administrator to check push delivery.',
+      'Fix any problem above and try again, or ask your administrator to check push delivery.',
   },
   noPushToken: {
     value: 'Not sent',

@@ -71,4 +71,4 @@ export function UnpairSection() {
   );
 }
 
-const styles = StyleSheet.create({ card: { marginTop: spacing.xl } });
+const styles = StyleSheet.create({ card: { marginTop: spacing.lg } });
