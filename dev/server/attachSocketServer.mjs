@@ -1,7 +1,7 @@
 import { Server } from 'socket.io';
 import { LOOPBACK_ORIGIN_PATTERN } from './loopbackOrigin.mjs';
 
-// The socket server closes together with `httpServer`.
+// engine.io closes its sessions when `httpServer` emits 'close'.
 export function attachSocketServer(
   httpServer,
   { authenticateDevice, changes },
