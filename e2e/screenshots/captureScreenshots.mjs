@@ -1,30 +1,13 @@
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import pLimit from 'p-limit';
 import { startDevProcess } from '../support/devProcess.mjs';
 import { launchChromium } from '../support/launchChromium.mjs';
+import { recordPageErrors } from '../support/recordPageErrors.mjs';
 import { captureState } from './captureState.mjs';
-import { ASK_AI_STATES } from './states/askAiStates.mjs';
-import { CLOSED_ALERT_STATES } from './states/closedAlertStates.mjs';
-import { DETAIL_STATES } from './states/detailStates.mjs';
-import { INCOMING_CALL_STATES } from './states/incomingCallStates.mjs';
-import { OPEN_ALERT_STATES } from './states/openAlertStates.mjs';
-import { PAIRING_STATES } from './states/pairingStates.mjs';
-import { SETTINGS_STATES } from './states/settingsStates.mjs';
-import { STARTUP_STATES } from './states/startupStates.mjs';
+import { STATES } from './states/allStates.mjs';
 
-// Each function takes the app from a fresh install to the state that its key names.
-const STATES = {
-  ...STARTUP_STATES,
-  ...PAIRING_STATES,
-  ...OPEN_ALERT_STATES,
-  ...CLOSED_ALERT_STATES,
-  ...DETAIL_STATES,
-  ...ASK_AI_STATES,
-  ...INCOMING_CALL_STATES,
-  ...SETTINGS_STATES,
-};
+const PAGE_COUNT = Math.min(availableParallelism(), 4);
 const VIEWPORTS = [
   { width: 320, height: 640 },
   { width: 390, height: 844 },
@@ -55,21 +38,37 @@ function parseOptions() {
   return { viewport, stateNames, port: values.port };
 }
 
+function printPageErrors(stateName, pageErrors) {
+  pageErrors
+    // Many states fail a request on purpose.
+    .filter(message => !message.startsWith('Failed to load resource'))
+    .forEach(message =>
+      console.warn(`${stateName} logged: ${message.split('\n')[0]}`),
+    );
+}
+
 async function captureScreenshots({ viewport, stateNames, port }) {
   const outputDirectory = path.join(OUTPUT_ROOT, String(viewport.width));
   const browser = await launchChromium();
   const devProcess = await startDevProcess(['--port', port]);
 
-  await pLimit(Math.min(availableParallelism(), 4)).map(
-    stateNames,
-    async name => {
+  const pendingNames = [...stateNames];
+
+  async function capturePendingStates() {
+    const page = await browser.newPage({
+      viewport,
+      deviceScaleFactor: 2,
+      locale: 'en-GB',
+    });
+    const pageErrors = recordPageErrors(page);
+    while (pendingNames.length > 0) {
+      const name = pendingNames.shift();
       try {
         await captureState({
+          page,
           name,
           reachState: STATES[name],
-          browser,
           previewUrl: devProcess.url,
-          viewport,
           outputDirectory,
         });
         console.log(name);
@@ -77,9 +76,11 @@ async function captureScreenshots({ viewport, stateNames, port }) {
         console.error(`${name} failed: ${error.message}`);
         process.exitCode = 1;
       }
-    },
-  );
+      printPageErrors(name, pageErrors.splice(0));
+    }
+  }
 
+  await Promise.all(Array.from({ length: PAGE_COUNT }, capturePendingStates));
   await Promise.all([browser.close(), devProcess.stop()]);
   console.log(`Screenshots are in ${outputDirectory}`);
 }

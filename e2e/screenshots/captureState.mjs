@@ -1,19 +1,17 @@
 import path from 'node:path';
 import { createDevServer } from '../../dev/server/createDevServer.mjs';
 import { createAppDriver } from '../support/createAppDriver.mjs';
-import { recordPageErrors } from '../support/recordPageErrors.mjs';
 import { SERVER_URL } from './states/steps.mjs';
 
 const KEYS_DIRECTORY = path.join(import.meta.dirname, '../../.dev-keys');
-const ANIMATION_DURATION_MS = 500;
+const ANIMATION_DURATION_MS = 400;
 
-/** Captures one state in both themes. It has its own dev server, so states can run concurrently. */
+/** Captures one state in both themes, on a dev server of its own. */
 export async function captureState({
+  page,
   name,
   reachState,
-  browser,
   previewUrl,
-  viewport,
   outputDirectory,
 }) {
   const server = await createDevServer({
@@ -21,14 +19,8 @@ export async function captureState({
     httpPort: 0,
     keysDirectory: KEYS_DIRECTORY,
   });
-  const page = await browser.newPage({
-    viewport,
-    deviceScaleFactor: 2,
-    colorScheme: 'dark',
-    locale: 'en-GB',
-  });
-  const pageErrors = recordPageErrors(page);
   const app = createAppDriver(page);
+  // A new runId makes the preview erase what the page's previous state stored.
   const config = {
     runId: name,
     serverUrl: SERVER_URL,
@@ -43,7 +35,7 @@ export async function captureState({
     await app.waitForText('Scan QR code');
     await reachState(app, server.controls);
 
-    for (const colorScheme of ['dark', 'light']) {
+    for (const colorScheme of ['light', 'dark']) {
       await app.callControl('setColorScheme', colorScheme);
       await page.waitForTimeout(ANIMATION_DURATION_MS);
       await page.screenshot({
@@ -51,13 +43,10 @@ export async function captureState({
       });
     }
   } finally {
-    await page.close();
+    // Leaving for a same-origin URL ends the app and keeps its compiled code cached.
+    await page.goto(`${previewUrl}/icon.svg`);
+    await page.mouse.up();
+    await page.unrouteAll();
     await server.close();
-    // Many states fail a request on purpose.
-    pageErrors
-      .filter(message => !message.startsWith('Failed to load resource'))
-      .forEach(message =>
-        console.warn(`${name} logged: ${message.split('\n')[0]}`),
-      );
   }
 }

@@ -28,8 +28,7 @@ export const STARTUP_STATES = {
   'welcome-disconnected': async (app, server) => {
     await pairDevice(app);
     server.revokeDevices();
-    await app.callControl('setAppState', 'background');
-    await app.callControl('setAppState', 'active');
+    await app.callControl('pullToRefresh');
     await app.waitForText('This device was disconnected from the server');
   },
   'welcome-unpaired-locally': async app => {
