@@ -4,9 +4,10 @@ import Volume2 from 'lucide-react-native/icons/volume-2';
 import moment from 'moment';
 
 const KIND_ORDER = ['incomingCall', 'testRing', 'notice', 'summary', 'alert'];
-const ACTION_LABELS_BY_KIND = {
-  incomingCall: { acknowledge: 'Acknowledge', silence: 'Silence' },
-  alert: { acknowledge: 'Acknowledge' },
+const ACTION_LABELS = { acknowledge: 'Acknowledge', silence: 'Silence' };
+const ACTIONS_BY_PLATFORM = {
+  android: { incomingCall: ['acknowledge', 'silence'], alert: ['acknowledge'] },
+  ios: { incomingCall: ['acknowledge'], alert: ['acknowledge'] },
 };
 
 function compareNotifications(first, second) {
@@ -16,9 +17,9 @@ function compareNotifications(first, second) {
   );
 }
 
-function NotificationCard({ notification, onPress }) {
+function NotificationCard({ notification, platform, onPress }) {
   const { id, kind, title, body, postedAt } = notification;
-  const actions = Object.entries(ACTION_LABELS_BY_KIND[kind] ?? {});
+  const actions = ACTIONS_BY_PLATFORM[platform][kind] ?? [];
 
   return (
     <li className="notification" data-kind={kind}>
@@ -27,13 +28,13 @@ function NotificationCard({ notification, onPress }) {
         <time>{moment(postedAt).format('HH:mm')}</time>
         <span>{body}</span>
       </button>
-      {actions.map(([action, label]) => (
+      {actions.map(action => (
         <button
           key={action}
           className="action"
           onClick={() => onPress(id, action)}
         >
-          {label}
+          {ACTION_LABELS[action]}
         </button>
       ))}
     </li>
@@ -75,6 +76,7 @@ export function NotificationTray({ controls, state }) {
             <NotificationCard
               key={notification.id}
               notification={notification}
+              platform={state.platform}
               onPress={controls.pressNotification}
             />
           ))}
