@@ -16,16 +16,21 @@ export function LockScreenApp({ lockScreen, onError, ...providerProps }) {
 
 function LockScreenCall({ lockScreen, onError }) {
   const application = useApplication();
-  const incomingCall = useApplicationState(state => state.incomingCall);
+  const hasIncomingCall = useApplicationState(
+    state => state.incomingCall !== null,
+  );
+  const hasSeveralAlerts = useApplicationState(
+    state => state.incomingCall?.alerts.length > 1,
+  );
   const isLaunching = useApplicationState(state => state.phase === 'launching');
   const isOpeningAppRef = useRef(false);
 
   // openApp finishes the activity itself. Closing it first would cancel the unlock prompt.
   useEffect(() => {
-    if (!incomingCall && !isLaunching && !isOpeningAppRef.current) {
+    if (!hasIncomingCall && !isLaunching && !isOpeningAppRef.current) {
       lockScreen.close();
     }
-  }, [incomingCall, isLaunching, lockScreen]);
+  }, [hasIncomingCall, isLaunching, lockScreen]);
 
   function openApp() {
     isOpeningAppRef.current = true;
@@ -33,7 +38,7 @@ function LockScreenCall({ lockScreen, onError }) {
   }
 
   function acknowledgeAlert(alertId) {
-    if (incomingCall.alerts.length > 1) {
+    if (hasSeveralAlerts) {
       openApp();
     }
     application.acknowledgeIncomingCall(alertId);
@@ -47,7 +52,7 @@ function LockScreenCall({ lockScreen, onError }) {
   // The boundary is below the effect, so that a crashed call still closes.
   return (
     <ErrorBoundary Fallback={CrashScreen} onError={onError}>
-      {incomingCall && (
+      {hasIncomingCall && (
         <IncomingCallScreen
           onAcknowledge={acknowledgeAlert}
           onOpen={openAlert}

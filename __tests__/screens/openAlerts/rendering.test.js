@@ -69,3 +69,32 @@ test('mounts only the first rows of 5,000 alerts', async () => {
   expect(getListedIds()).toContain('a-1');
   expect(getListedIds().length).toBeLessThan(50);
 });
+
+async function renderBurst(pushFields) {
+  const context = await renderOpenAlerts({ alerts: [] });
+  AlertRow.mockClear();
+  for (const alert of buildAlerts(3)) {
+    await context.addAlert(alert);
+    await context.sendPush(alert, pushFields);
+  }
+  return context;
+}
+
+test('lists the first alert of a burst at once and the others together', async () => {
+  await renderBurst({ ring: false });
+  expect(getListedIds()).toEqual(['a-1']);
+
+  await advanceClock(500);
+
+  expect(getListedIds()).toHaveLength(3);
+});
+
+test('lists the alerts that arrived behind a call as soon as it ends', async () => {
+  const { pressButton } = await renderBurst({ ring: true });
+  await advanceClock(1000);
+  expect(getRenderedIds()).not.toContain('a-3');
+
+  await pressButton('Silence');
+
+  expect(getListedIds()).toHaveLength(3);
+});

@@ -3,6 +3,7 @@ import { SEVERITY_APPEARANCE } from '../../components/alertAppearance';
 import { AppText } from '../../components/AppText';
 import { getAlertTitle } from '../../domain/alert';
 import { formatQuantity } from '../../domain/numberFormat';
+import { useApplicationState } from '../../hooks/useApplication';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { incomingCallColors, lightColors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
@@ -10,7 +11,7 @@ import { MAX_TITLE_SCALE } from '../../theme/typography';
 
 const LONG_TITLE_LENGTH = 52;
 
-export function CallSummary({ alert, otherAlertCount }) {
+export function CallSummary({ alert }) {
   const summaryRef = useScreenReaderFocus();
   const { label, icon: SeverityIcon } = SEVERITY_APPEARANCE[alert.severity];
   const severityStyle = { color: lightColors[alert.severity] };
@@ -42,14 +43,26 @@ export function CallSummary({ alert, otherAlertCount }) {
           {alert.service}
         </AppText>
       ) : null}
-      {otherAlertCount > 0 && (
-        <View style={[styles.pill, styles.counter]}>
-          <AppText
-            variant="bodyStrong"
-            isTabular
-          >{`+${formatQuantity(otherAlertCount, 'more alert')}`}</AppText>
-        </View>
-      )}
+      <CallCounter />
+    </View>
+  );
+}
+
+/** Subscribes by itself, so that a burst renders only this part of the call. */
+function CallCounter() {
+  const otherAlertCount = useApplicationState(({ incomingCall }) =>
+    incomingCall ? incomingCall.alerts.length - 1 : 0,
+  );
+
+  if (otherAlertCount === 0) {
+    return null;
+  }
+  return (
+    <View style={[styles.pill, styles.counter]}>
+      <AppText
+        variant="bodyStrong"
+        isTabular
+      >{`+${formatQuantity(otherAlertCount, 'more alert')}`}</AppText>
     </View>
   );
 }

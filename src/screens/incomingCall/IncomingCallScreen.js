@@ -24,9 +24,8 @@ import { PulsingBell } from './PulsingBell';
 /** Render only while a call is active. Both roots do, so it uses no navigation hook. */
 export function IncomingCallScreen({ onAcknowledge, onOpen }) {
   const { silenceIncomingCall } = useApplication();
-  const { alerts } = useApplicationState(state => state.incomingCall);
+  const alert = useApplicationState(state => state.incomingCall?.alerts[0]);
   const insetStyle = { paddingTop: useSafeAreaInsets().top };
-  const [alert] = alerts;
   const severityColors = incomingCallColors[alert.severity];
 
   useAndroidBack(silenceIncomingCall);
@@ -53,7 +52,7 @@ export function IncomingCallScreen({ onAcknowledge, onOpen }) {
             Incoming alert
           </AppText>
           <PulsingBell color={severityColors.icon} />
-          <CallSummary alert={alert} otherAlertCount={alerts.length - 1} />
+          <CallSummary alert={alert} />
         </ScrollView>
         <CallActions
           alertId={alert.alertId}

@@ -4,8 +4,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { ResolveSheet } from '../../components/resolveSheet/ResolveSheet';
 import { ToastArea } from '../../components/toast/ToastArea';
 import { filterByStatus } from '../../domain/alertFilter';
-import { useOpenAlerts } from '../../hooks/useAlerts';
 import { useApplication } from '../../hooks/useApplication';
+import { useThrottledOpenAlerts } from '../../hooks/useThrottledOpenAlerts';
 import { AcknowledgeAllButton } from './AcknowledgeAllButton';
 import { AcknowledgeAllSheet } from './AcknowledgeAllSheet';
 import { ListControls } from './ListControls';
@@ -16,7 +16,7 @@ import { useAlertFilter } from './useAlertFilter';
 
 export function OpenAlertsScreen({ navigation }) {
   const { watchOpenList } = useApplication();
-  const alerts = useOpenAlerts();
+  const alerts = useThrottledOpenAlerts();
   const filter = useAlertFilter(alerts);
   const [resolvingAlertId, setResolvingAlertId] = useState(null);
   const [alertsToAcknowledge, setAlertsToAcknowledge] = useState(null);
