@@ -17,6 +17,10 @@
   color: var(--text);
 }
 
+.controls {
+  overflow-y: auto;
+  scrollbar-width: thin;
+}
 .controls section {
   padding: 14px 16px;
 }
@@ -35,6 +39,8 @@
   font-size: 12px;
 }
 .controls [role='alert'] {
+  position: sticky;
+  bottom: 0;
   padding: 8px 16px;
   border-radius: 0 0 15px 15px;
   background: var(--danger-surface);

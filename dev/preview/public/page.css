@@ -130,7 +130,9 @@ body {
   flex: 1 1 590px;
   grid-template-columns: 1fr minmax(228px, 34%);
   gap: 16px;
+  grid-template-rows: auto minmax(0, 1fr);
   max-width: 850px;
+  max-height: calc(100vh - 40px);
 }
 .card {
   border: 1px solid var(--border);
@@ -172,6 +174,7 @@ body {
 
 @media (max-width: 630px) {
   .panel {
-    grid-template-columns: 1fr;
+    grid-template: none / 1fr;
+    max-height: none;
   }
 }
