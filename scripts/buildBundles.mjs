@@ -27,6 +27,7 @@ function buildBundle(platform) {
     `--platform=${platform}`,
     '--entry-file=index.js',
     '--dev=false',
+    '--reset-cache',
     // The native builds leave minification to hermesc too.
     '--minify=false',
     `--bundle-output=${bundlePath}`,

@@ -3,13 +3,8 @@ import {
   selectAlert,
   selectClosedAlerts,
   selectConnectionStatus,
-  selectOpenAlerts,
 } from '../application/selectors';
 import { useApplicationState } from './useApplication';
-
-export function useOpenAlerts() {
-  return useApplicationState(selectOpenAlerts);
-}
 
 export function useClosedAlerts() {
   return useApplicationState(useShallow(selectClosedAlerts));
