@@ -151,7 +151,7 @@ body {
   width: 40px;
 }
 .page-header hgroup {
-  flex: 1 0 auto;
+  flex: 1 0 150px;
 }
 .page-header h1 {
   font-size: 19px;

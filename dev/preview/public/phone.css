@@ -5,6 +5,9 @@
   flex-direction: column;
   overflow: clip;
 }
+.screen-layer[inert] {
+  visibility: hidden;
+}
 /* A phone draws no permanent scroll bars. */
 .screen-layer * {
   scrollbar-width: none;
