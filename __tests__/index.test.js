@@ -17,6 +17,7 @@ const EXPECTED_HANDLERS = {
     taskNames: [
       'BackgroundFetch',
       'PagebellPushEvent',
+      'PagebellRetry',
       'app.notifee.foreground-service-headless-task',
       'app.notifee.notification-event',
     ],

@@ -48,8 +48,12 @@ test('runs the callback in a headless process', async () => {
   expect(onRetry).toHaveBeenCalledTimes(1);
 });
 
-test('runs the callback while an activity exists', async () => {
+test('runs the callback in a headless task while an activity exists', async () => {
+  const { runTask } = nativeModules.PagebellHeadlessTask;
   await emitNativeEvent('fetch', { taskId, timeout: false });
+  expect(onRetry).not.toHaveBeenCalled();
+
+  await startHeadlessTask(...runTask.mock.lastCall);
 
   expect(onRetry).toHaveBeenCalledTimes(1);
 });

@@ -22,6 +22,7 @@ const NOTIFICATION_SETTINGS = {
 const PLATFORM_MODULES = {
   android: {
     HeadlessJsTaskSupport: mockAsyncMethods({ notifyTaskFinished: null }),
+    PagebellHeadlessTask: mockAsyncMethods({ runTask: null }),
     PagebellLockScreen: mockAsyncMethods({ openApp: null, close: null }),
     PagebellPush: mockAsyncMethods({ register: null, unregister: null }),
     PagebellSystem: mockAsyncMethods({
@@ -39,6 +40,7 @@ const PLATFORM_MODULES = {
     }),
   },
   ios: {
+    PagebellSystem: mockAsyncMethods({ isTimeSensitiveAllowed: true }),
     RNCPushNotificationIOS: mockAsyncMethods({
       abandonPermissions: null,
       onFinishRemoteNotification: null,

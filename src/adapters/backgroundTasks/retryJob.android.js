@@ -1,4 +1,7 @@
+import { AppRegistry, NativeModules } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
+
+const RETRY_TASK_NAME = 'PagebellRetry';
 
 // A one-shot job, because a periodic one runs at most every 15 minutes.
 const JOB_CONFIG = {
@@ -12,13 +15,22 @@ const JOB_CONFIG = {
   stopOnTerminate: false,
 };
 
+// In the background, timers run only while a headless task is active.
+function runRetryTask(taskId) {
+  NativeModules.PagebellHeadlessTask.runTask(RETRY_TASK_NAME, { taskId });
+}
+
 export function createRetryJob({ onRun, onTimeout }) {
+  AppRegistry.registerHeadlessTask(
+    RETRY_TASK_NAME,
+    () => event => onRun(event.taskId),
+  );
   BackgroundFetch.registerHeadlessTask(({ taskId, timeout }) =>
     timeout ? onTimeout(taskId) : onRun(taskId),
   );
   // While an activity exists, jobs go to the callbacks of `configure`. That
   // call also schedules a periodic job, which `stop` without an id cancels.
-  BackgroundFetch.configure({}, onRun, onTimeout);
+  BackgroundFetch.configure({}, runRetryTask, onTimeout);
   BackgroundFetch.stop();
 
   return {
