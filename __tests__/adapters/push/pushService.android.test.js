@@ -4,6 +4,8 @@ import { createPushService } from '../../../src/adapters/push/pushService';
 
 jest.useFakeTimers();
 
+const CHOOSER_COOLDOWN_MS = 5000;
+
 const { PagebellPush } = nativeModules;
 const { notifyTaskFinished } = nativeModules.HeadlessJsTaskSupport;
 const endpoint = 'https://ntfy.example/up1';
@@ -29,6 +31,8 @@ function getTokenErrorCode() {
 beforeEach(() => {
   [onError, onMessage, onTokenChange].forEach(mock => mock.mockReset());
 });
+
+afterEach(() => jest.advanceTimersByTime(CHOOSER_COOLDOWN_MS));
 
 describe('getToken', () => {
   test('resolves to the Web Push subscription', async () => {
@@ -60,6 +64,21 @@ describe('getToken', () => {
 
     expect(await getTokenErrorCode()).toBe('noDistributor');
   });
+
+  test.each([
+    [CHOOSER_COOLDOWN_MS - 1, 1],
+    [CHOOSER_COOLDOWN_MS, 2],
+  ])(
+    '%i ms after a dismissed chooser, has opened %i in total',
+    async (delayMs, chooserCount) => {
+      PagebellPush.register.mockRejectedValue({ code: 'noDistributor' });
+      await getTokenErrorCode();
+      jest.advanceTimersByTime(delayMs);
+
+      expect(await getTokenErrorCode()).toBe('noDistributor');
+      expect(PagebellPush.register).toHaveBeenCalledTimes(chooserCount);
+    },
+  );
 
   test('rejects when the distributor refuses', async () => {
     const errorCode = getTokenErrorCode();

@@ -1,7 +1,12 @@
 import { AppRegistry, NativeModules } from 'react-native';
+import { isWithinWindow } from '../../domain/timeWindow';
 import { createAsyncEmitter } from '../createAsyncEmitter';
 import { notificationSettings } from '../notifications/notificationSettings';
 import { createTokenRegistration } from './tokenRegistration';
+
+// Dismissing the distributor chooser resumes the app, which requests a token at
+// each resume. That request must not open the chooser again.
+const CHOOSER_COOLDOWN_MS = 5000;
 
 function serializeSubscription({ endpoint, p256dh, auth }) {
   return JSON.stringify({ endpoint, keys: { p256dh, auth } });
@@ -12,6 +17,22 @@ export function createPushService({ onError }) {
   const { PagebellPush } = NativeModules;
   const messages = createAsyncEmitter();
   const registration = createTokenRegistration();
+  let selectionFailure = null;
+
+  async function requestEndpoint(vapidPublicKey) {
+    const failedAt = selectionFailure?.failedAt ?? null;
+    if (isWithinWindow(Date.now(), failedAt, CHOOSER_COOLDOWN_MS)) {
+      throw selectionFailure.error;
+    }
+    try {
+      await PagebellPush.register(vapidPublicKey);
+    } catch (error) {
+      if (error.code === 'noDistributor') {
+        selectionFailure = { error, failedAt: Date.now() };
+      }
+      throw error;
+    }
+  }
 
   async function handleEvent(event) {
     switch (event.type) {
@@ -34,7 +55,7 @@ export function createPushService({ onError }) {
 
   return {
     getToken: ({ vapidPublicKey = null }) =>
-      registration.requestToken(() => PagebellPush.register(vapidPublicKey)),
+      registration.requestToken(() => requestEndpoint(vapidPublicKey)),
     onTokenChange: registration.onTokenChange,
     onMessage: messages.subscribe,
     requestPermission: notificationSettings.requestPermission,
