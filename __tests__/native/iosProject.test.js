@@ -13,9 +13,9 @@ test('has no dangling object reference', () => {
   expect(listUnresolvedIds()).toEqual([]);
 });
 
-test('compiles every Swift file', () => {
+test('compiles every source file', () => {
   expect(listBuildPhaseFiles('Sources')).toEqual(
-    listFiles('ios/Pagebell', /\.swift$/).sort(),
+    listFiles('ios/Pagebell', /\.(m|swift)$/).sort(),
   );
 });
 

@@ -8,7 +8,8 @@ import {
   readXml,
 } from './projectFiles';
 
-const adapterFiles = listFiles('src/adapters', /\.js$/);
+const androidAdapterFiles = listFiles('src/adapters', /(?<!\.ios)\.js$/);
+const iosAdapterFiles = listFiles('src/adapters', /\.ios\.js$/);
 const appName = readJson('app.json').name;
 
 // An empty result would make two patterns that no longer match compare equal.
@@ -25,7 +26,7 @@ function findInKotlin(className, pattern) {
 }
 
 function findInAdapters(pattern) {
-  return requireCaptures(adapterFiles, pattern);
+  return requireCaptures(androidAdapterFiles, pattern);
 }
 
 const registeredModules = findInKotlin(
@@ -50,6 +51,14 @@ test.each(registeredModules)(
     );
   },
 );
+
+test('exports the methods that the iOS adapters call', () => {
+  const modulePath = 'ios/Pagebell/PagebellSystem.m';
+
+  expect(requireCaptures([modulePath], /RCT_EXPORT_METHOD\((\w+)/g)).toEqual(
+    requireCaptures(iosAdapterFiles, /PagebellSystem\.(\w+)\(/g),
+  );
+});
 
 test('reports the sound status fields that the adapter reads', () => {
   expect(findInKotlin('SystemModule', /status\.put\w+\("(\w+)"/g)).toEqual(

@@ -8,7 +8,7 @@ const DEFAULT_STATUS = {
     isDoNotDisturbBlocking: false,
     isBatteryRestricted: false,
   },
-  ios: { isSoundAllowed: true },
+  ios: { isSoundAllowed: true, isTimeSensitiveAllowed: true },
 };
 const SCREEN_NAMES = [
   'app',

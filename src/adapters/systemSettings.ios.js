@@ -1,9 +1,13 @@
-import { Linking } from 'react-native';
+import { Linking, NativeModules } from 'react-native';
 import { notificationSettings } from './notifications/notificationSettings';
 
 export const systemSettings = {
   async readStatus() {
-    return { isSoundAllowed: await notificationSettings.isSoundAllowed() };
+    return {
+      isSoundAllowed: await notificationSettings.isSoundAllowed(),
+      isTimeSensitiveAllowed:
+        await NativeModules.PagebellSystem.isTimeSensitiveAllowed(),
+    };
   },
 
   // Every setting that the app reports is under its own page in Settings.
