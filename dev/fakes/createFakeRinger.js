@@ -1,4 +1,11 @@
 export function createFakeRinger({ platform, appState, audioPlayer }) {
+  // iOS and Android 17 mute an app's playback when it leaves the foreground.
+  appState.onChange(isForeground => {
+    if (!isForeground) {
+      audioPlayer.stop();
+    }
+  });
+
   return {
     start(durationMs) {
       // A second start neither restarts nor extends the ringtone.
