@@ -25,6 +25,7 @@ describe('parsePairingForm', () => {
     [`${URL_TEXT}:443`, URL_TEXT],
     [`${URL_TEXT}/?next=/a#top`, URL_TEXT],
     ['alerts.example.com:8443', `${URL_TEXT}:8443`],
+    ['oncall//', 'https://oncall'],
     ['oncall:8443/', 'https://oncall:8443'],
     [`${URL_TEXT}/OnCall/`, `${URL_TEXT}/OnCall`],
     ['192.168.1.20:8443', 'https://192.168.1.20:8443'],

@@ -10,9 +10,6 @@ const TLS_FAILURE_PATTERN =
   /certificat|CertPath|chain validation|not verified|handshake failed|(SSL|TLS) error|TLS packet|wrong.version.number/i;
 
 function getTransportErrorCode(error, url) {
-  if (axios.isCancel(error)) {
-    return 'cancelled';
-  }
   const message = error.request?.responseText || error.message;
   const isTlsFailure = TLS_FAILURE_PATTERN.test(
     message.replaceAll(url.hostname, ''),

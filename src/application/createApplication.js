@@ -1,97 +1,40 @@
 import { createStore } from 'zustand/vanilla';
-import { DISCONNECT_NOTICE_ID } from '../domain/noticePlan';
 import { createLifecycle } from './connection/lifecycle';
 import { createPairing } from './connection/pairing';
+import { subscribeToSystemEvents } from './connection/systemEvents';
 import { createDeviceState, createSessionState } from './state';
 import { dismissToast } from './toasts';
-
-/** Commands that the current session serves. They do nothing while unpaired. */
-const SESSION_COMMAND_NAMES = [
-  'acknowledge',
-  'acknowledgeAll',
-  'acknowledgeIncomingCall',
-  'askAssistant',
-  'closeAssistant',
-  'dismissFailedActions',
-  'fetchAlert',
-  'fixReadinessProblem',
-  'loadMoreClosedAlerts',
-  'openIncomingCall',
-  'refresh',
-  'refreshClosedAlerts',
-  'resolve',
-  'saveNoteDraft',
-  'sendTestPush',
-  'setRingEnabled',
-  'silenceIncomingCall',
-  'watchAlertDetail',
-  'watchClosedList',
-  'watchOpenList',
-];
 
 /**
  * Builds the whole application from its adapters. It needs no UI, because a
  * push or a notification action can start the process without one.
  */
 export function createApplication(adapters) {
-  const { appState, backgroundTasks, network, notifications, pushService } =
-    adapters;
+  const { appState, device, network, systemSettings } = adapters;
   const store = createStore(() => ({
-    ...createDeviceState(),
+    ...createDeviceState(device),
     ...createSessionState(),
-    appVersion: adapters.device.appVersion,
   }));
   const lifecycle = createLifecycle({ store, adapters });
-  const { runInSession } = lifecycle;
-  let unsubscribeFunctions = [];
-
-  async function handleResponse(response) {
-    await runInSession(session => session.handleResponse(response));
-    const { phase, welcomeNotice } = store.getState();
-    const isDisconnectNotice = response.notificationId === DISCONNECT_NOTICE_ID;
-    if (isDisconnectNotice && phase === 'unpaired' && !welcomeNotice) {
-      store.setState({
-        welcomeNotice: { reason: 'revoked', unsentActionCount: 0 },
-      });
-    }
-  }
+  const { getSession } = lifecycle;
+  let unsubscribe = null;
 
   /** Subscribes synchronously, so that the event that woke the process is seen. */
   async function start() {
     store.setState({ isForeground: appState.isForeground() });
     const launchPromise = lifecycle.launch();
-    unsubscribeFunctions = [
-      appState.onChange(isForeground => {
-        store.setState({ isForeground });
-        if (isForeground) {
-          lifecycle.retryLaunch();
-        }
-      }),
-      network.onChange(isOnline => store.setState({ isOnline })),
-      notifications.onResponse(handleResponse),
-      pushService.onMessage(payload =>
-        runInSession(session => session.handlePush(payload)),
-      ),
-      pushService.onTokenChange(pushToken =>
-        runInSession(session => session.handleTokenChange(pushToken)),
-      ),
-      backgroundTasks.onRetry(() =>
-        runInSession(session => session.handleBackgroundRetry()),
-      ),
-    ];
-    store.setState({ deviceName: await adapters.device.getDeviceName() });
+    unsubscribe = subscribeToSystemEvents({ store, adapters, lifecycle });
+    await Promise.allSettled([
+      network.getIsOnline().then(isOnline => store.setState({ isOnline })),
+      device.getDeviceName().then(deviceName => store.setState({ deviceName })),
+    ]);
     await launchPromise;
   }
 
   function stop() {
-    unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
+    unsubscribe?.();
     lifecycle.endSession();
   }
-
-  const sessionCommands = SESSION_COMMAND_NAMES.map(name => [
-    name,
-    (...args) => lifecycle.getSession()?.commands[name](...args),
-  ]);
 
   return {
     store,
@@ -101,9 +44,39 @@ export function createApplication(adapters) {
     discardConnection: lifecycle.discardConnection,
     unpair: lifecycle.unpair,
     ...createPairing({ store, adapters, lifecycle }),
-    ...Object.fromEntries(sessionCommands),
-    openAppSettings: () => adapters.systemSettings.openScreen('app'),
+    openAppSettings: () => systemSettings.openScreen('app'),
     dismissToast: toastId => dismissToast(store, toastId),
     clearNavigationRequest: () => store.setState({ navigationRequest: null }),
+
+    // The remaining commands do nothing while the app is unpaired.
+    refresh: () => getSession()?.sync.refresh(),
+    fetchAlert: alertId => getSession()?.sync.fetchAlert(alertId),
+    watchOpenList: () => getSession()?.sync.watchOpenList(),
+    watchAlertDetail: alertId => getSession()?.sync.watchAlertDetail(alertId),
+
+    watchClosedList: () => getSession()?.closedAlerts.watchClosedList(),
+    refreshClosedAlerts: () => getSession()?.closedAlerts.loadFirstPage(),
+    loadMoreClosedAlerts: () => getSession()?.closedAlerts.loadNextPage(),
+
+    acknowledge: alertId => getSession()?.queue.acknowledgeAlerts([alertId]),
+    acknowledgeAll: alertIds => getSession()?.queue.acknowledgeAlerts(alertIds),
+    resolve: (alertId, note) => getSession()?.queue.resolveAlert(alertId, note),
+    saveNoteDraft: (alertId, note) =>
+      getSession()?.queue.saveNoteDraft(alertId, note),
+    dismissFailedActions: () => getSession()?.queue.dismissFailedActions(),
+
+    acknowledgeIncomingCall: alertId =>
+      getSession()?.incomingCall.acknowledgeAlert(alertId),
+    openIncomingCall: alertId => getSession()?.incomingCall.openAlert(alertId),
+    silenceIncomingCall: () => getSession()?.incomingCall.silenceCall(),
+
+    askAssistant: alertId => getSession()?.assistant.askAssistant(alertId),
+    closeAssistant: () => getSession()?.assistant.closeAssistant(),
+
+    setRingEnabled: isEnabled =>
+      getSession()?.registration.setRingEnabled(isEnabled),
+    sendTestPush: () => getSession()?.testPush.sendTestPush(),
+    fixReadinessProblem: checkId =>
+      getSession()?.readiness.fixReadinessProblem(checkId),
   };
 }

@@ -4,6 +4,7 @@ import { listClosedAlerts } from '../domain/closedRange';
 import {
   applyPendingActions,
   groupActionsByAlert,
+  hasFailedAttempt,
 } from '../domain/pendingActions';
 import { getReadinessChecks } from '../domain/readiness';
 
@@ -43,14 +44,13 @@ export function selectAlert(state, alertId) {
   return alert && applyPendingActions(alert, pendingActions);
 }
 
-export function selectCanSend(state) {
+export function selectIsSendPossible(state) {
   return state.isOnline && state.connection !== null;
 }
 
 export function selectConnectionStatus(state) {
   const hasFailingRequests =
-    state.hasSyncError ||
-    state.pendingActions.some(({ attempts }) => attempts > 0);
+    state.hasSyncError || hasFailedAttempt(state.pendingActions);
   return !state.isOnline || hasFailingRequests ? 'offline' : state.socketStatus;
 }
 

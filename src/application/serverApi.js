@@ -1,3 +1,4 @@
+import { VERB_BY_ACTION } from '../domain/pendingActions';
 import {
   parseAssistantReply,
   parseClosedPageReply,
@@ -11,7 +12,6 @@ import { getResponseErrorCode, RequestError } from '../domain/requestError';
 export const API_VERSION = 1;
 
 const CLOSED_PAGE_SIZE = 50;
-const ROUTE_BY_ACTION = { ack: 'acknowledge', resolve: 'resolve' };
 
 function getAlertPath(alertId) {
   return `/alerts/${encodeURIComponent(alertId)}`;
@@ -79,7 +79,7 @@ export function createServerApi({ serverClient, connection, onUnauthorized }) {
       return parseDetailReply(reply, alertId);
     },
     async sendAction({ id, alertId, action, note }) {
-      const path = `${getAlertPath(alertId)}/${ROUTE_BY_ACTION[action]}`;
+      const path = `${getAlertPath(alertId)}/${VERB_BY_ACTION[action]}`;
       const reply = await sendRequest('POST', path, {
         headers: { 'Idempotency-Key': id },
         body: note ? { note } : {},

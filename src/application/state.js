@@ -1,5 +1,5 @@
 /** State that describes the phone and outlives any connection. */
-export function createDeviceState() {
+export function createDeviceState({ appVersion }) {
   return {
     /** 'launching', 'unreadable', 'unpaired' or 'paired' */
     phase: 'launching',
@@ -7,6 +7,7 @@ export function createDeviceState() {
     welcomeNotice: null,
     /** `{ serverUrl, step, errorCode }` */
     pairing: null,
+    appVersion,
     deviceName: '',
     isForeground: false,
     isOnline: true,
@@ -51,13 +52,15 @@ export function createSessionState() {
     },
     systemStatus: null,
     recentPushIds: [],
-    recentResponseIds: [],
+    notificationResponseIds: [],
     burstStartedAt: null,
     /** Pushed alerts that nobody has handled yet. */
     notifiedAlerts: [],
     /** Notification id to the revision that was last posted. */
     postedRevisions: new Map(),
     incomingCall: null,
+    /** The id of the ringing notification, once it has been posted. */
+    postedRingId: null,
     ringSuppression: null,
     /** `{ status, durationMs, arrivedAt }` */
     testPush: null,

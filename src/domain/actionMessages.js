@@ -1,9 +1,9 @@
-const VERB_BY_ACTION = { ack: 'acknowledge', resolve: 'resolve' };
+import { VERB_BY_ACTION } from './pendingActions';
 
 const ADVICE_BY_REASON = {
   attemptLimit: 'Your server couldn’t be reached, so it may keep escalating.',
   notFound: 'The alert no longer exists on your server.',
-  rejected: 'Your server didn’t accept it. Try again.',
+  refused: 'Your server didn’t accept it. Try again.',
 };
 
 export const OFFLINE_TOAST = {
@@ -45,7 +45,8 @@ const OUTCOME_GROUPS = [
   },
   {
     tone: 'success',
-    matches: ({ result, action }) => result === 'delivered' && action !== 'ack',
+    matches: ({ result, action }) =>
+      result === 'delivered' && action === 'resolve',
     describe: describeDelivered,
   },
   {

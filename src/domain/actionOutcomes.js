@@ -1,4 +1,4 @@
-import { removeEntries } from './recentEntries';
+import { appendRecentItems, removeEntries } from './recentEntries';
 
 const MAX_FAILED_ACTION_COUNT = 1000;
 
@@ -16,7 +16,9 @@ export function applyOutcomes(state, outcomes) {
     return result === 'queued' ? [{ ...pendingAction, attempts }] : [];
   });
   const resolvedAlertIds = outcomes
-    .filter(({ result, action }) => result === 'delivered' && action !== 'ack')
+    .filter(
+      ({ result, action }) => result === 'delivered' && action === 'resolve',
+    )
     .map(({ alertId }) => alertId);
   return {
     pendingActions,
@@ -39,7 +41,7 @@ function addFailedActions({ failedActions, isForeground }, outcomes) {
     }));
   return addedFailures.length === 0
     ? failedActions
-    : [...failedActions, ...addedFailures].slice(-MAX_FAILED_ACTION_COUNT);
+    : appendRecentItems(failedActions, addedFailures, MAX_FAILED_ACTION_COUNT);
 }
 
 /** A toast is report enough for a conflict, because its alert is handled. */

@@ -1,8 +1,8 @@
 import { getAlertTitle } from './alert';
 import {
   addToIncomingCall,
+  getRemainingRingMs,
   isRingSuppressed,
-  isSounding,
   removeFromIncomingCall,
 } from './incomingCall';
 import { isWithinWindow } from './timeWindow';
@@ -36,21 +36,24 @@ export function addToBurst(
     updatedAt: alert.updatedAt,
     burstStartedAt: isFirstPush ? now : state.burstStartedAt,
   };
-  const isRinging =
+  // The call's timer does not fire while the process is suspended.
+  const activeCall =
+    getRemainingRingMs(state.incomingCall, now) > 0 ? state.incomingCall : null;
+  const shouldJoinCall =
     shouldRing &&
     !isPresentedBySystem &&
-    (state.incomingCall !== null ||
+    (activeCall !== null ||
       !isRingSuppressed(state.ringSuppression, pushedAlert, now));
-  const incomingCall = isRinging
-    ? addToIncomingCall(state.incomingCall, pushedAlert, { soundSource, now })
-    : state.incomingCall;
+  const incomingCall = shouldJoinCall
+    ? addToIncomingCall(activeCall, pushedAlert, { soundSource, now })
+    : activeCall;
 
   return {
     burstStartedAt: pushedAlert.burstStartedAt,
     incomingCall,
     notifiedAlerts: addNotifiedAlert(state.notifiedAlerts, {
       ...pushedAlert,
-      isSilent: !isFirstPush || isSounding(incomingCall),
+      isFirstInBurst: isFirstPush,
       isPresentedBySystem,
     }),
     postedRevisions: isPresentedBySystem

@@ -17,12 +17,17 @@ export function getSoundSource({ platform, isForeground, ringEnabled }) {
   return platform === 'android' && isForeground ? 'ringer' : 'notification';
 }
 
-export function isSounding(incomingCall) {
+export function isCallRinging(incomingCall) {
   return incomingCall !== null && incomingCall.soundSource !== 'none';
 }
 
-export function isCallExpired(incomingCall, now) {
-  return !isWithinWindow(now, incomingCall.ringStartedAt, RING_TIMEOUT_MS);
+/** Is 0 without a call. A clock that was set back cannot extend the ring. */
+export function getRemainingRingMs(incomingCall, now) {
+  if (!incomingCall) {
+    return 0;
+  }
+  const elapsedMs = Math.max(now - incomingCall.ringStartedAt, 0);
+  return Math.max(RING_TIMEOUT_MS - elapsedMs, 0);
 }
 
 /**

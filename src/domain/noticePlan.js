@@ -1,25 +1,31 @@
 import { describeFailedAction } from './actionMessages';
-import { isSounding } from './incomingCall';
+import { isCallRinging } from './incomingCall';
+import { hasFailedAttempt } from './pendingActions';
+import { READINESS_PROBLEMS } from './readinessProblems';
 import { truncateText } from './truncateText';
 
 export const DISCONNECT_NOTICE_ID = 'pagebell:disconnect';
 
-const MAX_QUOTED_TITLE_LENGTH = 80;
+const MAX_SHORT_TITLE_LENGTH = 80;
 
 /** Names an alert in a message, also after it has left the cache. */
-export function getQuotedTitle(alertsById, alertId) {
+export function getShortTitle(alertsById, alertId) {
   const title = alertsById.get(alertId)?.title || `Alert ${alertId}`;
-  return truncateText(title, MAX_QUOTED_TITLE_LENGTH);
+  return truncateText(title, MAX_SHORT_TITLE_LENGTH);
 }
 
 /** Returns the notifications that report on the app instead of on an alert. */
 export function planNotices(state) {
-  return [planFailure(state), planUnsent(state), planTestResult(state)]
+  return [
+    planFailure(state),
+    planUnsent(state),
+    planPushLoss(state) ?? planTestResult(state),
+  ]
     .filter(Boolean)
     .map(notice => ({
       ...notice,
       kind: 'notice',
-      isSilent: notice.isSilent || isSounding(state.incomingCall),
+      isSilent: notice.isSilent || isCallRinging(state.incomingCall),
     }));
 }
 
@@ -49,11 +55,9 @@ function planUnsent(state) {
     return null;
   }
   const isDelayed =
-    !state.isOnline ||
-    !state.connection ||
-    pendingActions.some(({ attempts }) => attempts > 0);
+    !state.isOnline || !state.connection || hasFailedAttempt(pendingActions);
   const hasOthers = pendingActions[0].alertId !== latest.alertId;
-  const title = getQuotedTitle(alertsById, latest.alertId);
+  const title = getShortTitle(alertsById, latest.alertId);
   const subject = hasOthers ? `“${title}” and others` : `“${title}”`;
   return {
     id: 'pagebell:unsent',
@@ -62,6 +66,19 @@ function planUnsent(state) {
     body: `Your server doesn’t know that you handled ${subject}. Pagebell will keep trying.`,
     revision: `${latest.id}:${isDelayed}:${hasOthers}`,
     isSilent: !isDelayed,
+  };
+}
+
+function planPushLoss({ pushRegistration }) {
+  if (pushRegistration.errorCode !== 'unregistered') {
+    return null;
+  }
+  return {
+    id: 'pagebell:push-loss',
+    title: READINESS_PROBLEMS.noPushToken.title,
+    body: 'Your push distributor removed Pagebell. Open the app to register again.',
+    revision: 'unregistered',
+    isSilent: false,
   };
 }
 
@@ -78,7 +95,7 @@ function planTestResult({ testPush, ringEnabled }) {
   };
 }
 
-export function buildDisconnectNotice({ unsentActionCount, now }) {
+export function buildDisconnectNotice({ unsentActionCount }, now) {
   const warning =
     unsentActionCount > 0 ? 'Your unsent actions were discarded. ' : '';
   return {

@@ -8,7 +8,7 @@ const PAIRING_CODE_VERSION = '1';
 // Chat and mail apps add these to copied text.
 const INVISIBLE_CHARACTER_PATTERN =
   /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
-const SCHEME_PATTERN = /^(https?:|[a-z][a-z\d+-]*(:\/|\/\/))/i;
+const SCHEME_PATTERN = /^(https?(:|\/\/)|[a-z][a-z\d+-]*:\/)/i;
 const HOSTNAME_PATTERN = /^([\w-]+(\.[\w-]+)*\.?|\[.+\])$/;
 const LOCAL_HOSTNAME_PATTERNS = [
   /^(10\.\d+|172\.(1[6-9]|2\d|3[01])|192\.168|169\.254)\.\d+\.\d+$/,

@@ -1,11 +1,16 @@
 export const MAX_ATTEMPT_COUNT = 10;
 export const MAX_NOTE_LENGTH = 500;
+export const VERB_BY_ACTION = { ack: 'acknowledge', resolve: 'resolve' };
 
 const MAX_RETRY_DELAY_MS = 60_000;
 const STATUS_BY_ACTION = { ack: 'acknowledged', resolve: 'resolved' };
 
 export function isActionAllowed(status, action) {
   return action === 'ack' ? status === 'triggered' : status !== 'resolved';
+}
+
+export function hasFailedAttempt(pendingActions) {
+  return pendingActions.some(({ attempts }) => attempts > 0);
 }
 
 /** Counts code points, as the contract's `maxLength` does. */

@@ -18,12 +18,23 @@ const CHECKS = [
     getValue: () => 'Registered',
     findProblem: findRegistrationProblem,
   },
-  createFlagCheck('sound', 'Sounds', { isSoundAllowed: true }),
-  createFlagCheck('callChannel', 'Alert calls', {
-    isCallChannelSilenced: false,
+  createFlagCheck({
+    id: 'sound',
+    label: 'Sounds',
+    statusKey: 'isSoundAllowed',
+    expectedValue: true,
   }),
-  createFlagCheck('alertChannel', 'Other alerts', {
-    isAlertChannelBlocked: false,
+  createFlagCheck({
+    id: 'callChannel',
+    label: 'Alert calls',
+    statusKey: 'isCallChannelSilenced',
+    expectedValue: false,
+  }),
+  createFlagCheck({
+    id: 'alertChannel',
+    label: 'Other alerts',
+    statusKey: 'isAlertChannelBlocked',
+    expectedValue: false,
   }),
   {
     id: 'ringer',
@@ -32,24 +43,32 @@ const CHECKS = [
     getValue: ({ ringVolume }) => `${Math.round(ringVolume * 100)}%`,
     findProblem: findRingerProblem,
   },
-  createFlagCheck(
-    'doNotDisturb',
-    'Do Not Disturb',
-    { isDoNotDisturbBlocking: false },
-    'Calls ring',
-  ),
-  createFlagCheck('timeSensitive', 'Time Sensitive', {
-    isTimeSensitiveAllowed: true,
+  createFlagCheck({
+    id: 'doNotDisturb',
+    label: 'Do Not Disturb',
+    statusKey: 'isDoNotDisturbBlocking',
+    expectedValue: false,
+    passedText: 'Calls ring',
   }),
-  createFlagCheck('fullScreen', 'Full-screen calls', {
-    isFullScreenAllowed: true,
+  createFlagCheck({
+    id: 'timeSensitive',
+    label: 'Time Sensitive',
+    statusKey: 'isTimeSensitiveAllowed',
+    expectedValue: true,
   }),
-  createFlagCheck(
-    'battery',
-    'Battery use',
-    { isBatteryRestricted: false },
-    'Unrestricted',
-  ),
+  createFlagCheck({
+    id: 'fullScreen',
+    label: 'Full-screen calls',
+    statusKey: 'isFullScreenAllowed',
+    expectedValue: true,
+  }),
+  createFlagCheck({
+    id: 'battery',
+    label: 'Battery use',
+    statusKey: 'isBatteryRestricted',
+    expectedValue: false,
+    passedText: 'Unrestricted',
+  }),
   {
     id: 'ringtone',
     label: 'Ringtone',
@@ -58,14 +77,18 @@ const CHECKS = [
   },
 ];
 
-/** `expectedStatus` holds one system status key with its healthy value. */
-function createFlagCheck(id, label, expectedStatus, healthyValue = 'On') {
-  const [[statusKey, expectedValue]] = Object.entries(expectedStatus);
+function createFlagCheck({
+  id,
+  label,
+  statusKey,
+  expectedValue,
+  passedText = 'On',
+}) {
   return {
     id,
     label,
     statusKey,
-    getValue: () => healthyValue,
+    getValue: () => passedText,
     findProblem: status => status[statusKey] !== expectedValue && PROBLEMS[id],
   };
 }

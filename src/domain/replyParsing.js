@@ -2,6 +2,8 @@ import { parseAlert, parseTimeline } from './alertParsing';
 import { parseId, parseText } from './fieldParsing';
 import { RequestError } from './requestError';
 
+const MAX_OPEN_ALERT_COUNT = 5000;
+
 function assertReply(isValid) {
   if (!isValid) {
     throw new RequestError('invalidReply');
@@ -36,10 +38,19 @@ function parseAlerts(body) {
 
 export function parseOpenListReply(body) {
   const alerts = parseAlerts(body);
+  const listedCount = body.alerts.length;
+  const totalCount = Number(body.totalCount);
+  const omittedAlertCount =
+    totalCount > listedCount ? totalCount - listedCount : 0;
   return {
     alerts,
-    malformedAlertCount: body.alerts.length - alerts.length,
-    omittedAlertCount: Math.max(body.totalCount - body.alerts.length || 0, 0),
+    // An alert with an unusable status is still one that the server lists.
+    listedIds: body.alerts.map(json => parseId(json?.id)),
+    malformedAlertCount: listedCount - alerts.length,
+    omittedAlertCount,
+    isTruncated:
+      omittedAlertCount > 0 ||
+      (listedCount >= MAX_OPEN_ALERT_COUNT && totalCount !== listedCount),
   };
 }
 

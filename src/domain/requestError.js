@@ -3,8 +3,8 @@ import { isObject } from './fieldParsing';
 const TRANSIENT_STATUSES = [408, 429, 502, 503, 504];
 
 /**
- * `code` is 'unreachable', 'certificate', 'cancelled', 'unauthorized',
- * 'notFound', 'conflict', 'rejected' or 'invalidReply'. The message holds
+ * `code` is 'unreachable', 'certificate', 'unauthorized',
+ * 'notFound', 'conflict', 'refused' or 'invalidReply'. The message holds
  * neither URL nor body, so that it is safe in a crash report.
  */
 export class RequestError extends Error {
@@ -19,7 +19,8 @@ export class RequestError extends Error {
 /** Returns the RequestError code of `response`, or null for a success. */
 export function getResponseErrorCode({ status, body, isHtml, isRedirected }) {
   if (status >= 200 && status < 300) {
-    return isHtml && isRedirected ? 'invalidReply' : null;
+    // A proxy can answer 200 with its login page.
+    return isHtml && body ? 'invalidReply' : null;
   }
   if (status === 401) {
     // A reverse proxy's own 401 says nothing about the device's pairing.
@@ -31,7 +32,7 @@ export function getResponseErrorCode({ status, body, isHtml, isRedirected }) {
   if (status === 409) {
     return 'conflict';
   }
-  return TRANSIENT_STATUSES.includes(status) ? 'unreachable' : 'rejected';
+  return TRANSIENT_STATUSES.includes(status) ? 'unreachable' : 'refused';
 }
 
 /** A captive portal causes certificate errors, so those are transient too. */

@@ -1,4 +1,4 @@
-import { isSounding, RING_TIMEOUT_MS } from './incomingCall';
+import { isCallRinging, RING_TIMEOUT_MS } from './incomingCall';
 import { describeNotifiedAlert } from './trayPlan';
 
 export const TEST_RING_DURATION_MS = 4000;
@@ -8,7 +8,7 @@ export const TEST_RING_DURATION_MS = 4000;
  * when `id` changes.
  */
 export function planRing({ incomingCall, testRingStartedAt }) {
-  if (isSounding(incomingCall)) {
+  if (isCallRinging(incomingCall)) {
     return planCallRing(incomingCall);
   }
   return testRingStartedAt === null ? null : planTestRing(testRingStartedAt);

@@ -1,6 +1,6 @@
 import { compareSeverity, SEVERITIES } from './alert';
 import { getRevision, MAX_NOTIFIED_ALERT_COUNT } from './burst';
-import { isSounding } from './incomingCall';
+import { isCallRinging } from './incomingCall';
 import { planNotices } from './noticePlan';
 
 const SUMMARY_NOTIFICATION_ID = 'pagebell:summary';
@@ -15,7 +15,12 @@ const MAX_BURST_NOTIFICATION_COUNT = 5;
  * without the ringing one. Each is posted again when its `revision` changes.
  */
 export function planTray(state) {
-  const { notifiedAlerts, incomingCall } = state;
+  const { notifiedAlerts, incomingCall, burstStartedAt } = state;
+  // Any other sound could cut the ringtone short.
+  const isAudible = entry =>
+    entry.isFirstInBurst &&
+    entry.burstStartedAt === burstStartedAt &&
+    !isCallRinging(incomingCall);
   const alertNotifications = [
     ...notifiedAlerts.filter(entry => entry.isPresentedBySystem),
     ...selectPostedAlerts(notifiedAlerts),
@@ -24,7 +29,7 @@ export function planTray(state) {
     id: entry.alertId,
     kind: 'alert',
     revision: getRevision(entry),
-    isSilent: entry.isSilent || isSounding(incomingCall),
+    isSilent: !isAudible(entry),
   }));
   return [...alertNotifications, ...planNotices(state), ...planSummary(state)];
 }
@@ -35,24 +40,29 @@ export function describeNotifiedAlert({ alertId, title, severity, service }) {
   return { alertId, title, body };
 }
 
-/** Prefers recent bursts and, in each, the entry with sound, then severity. */
+/** Prefers recent bursts and, in each, its first push and then severity. */
 function selectPostedAlerts(notifiedAlerts) {
-  const rankedAlerts = notifiedAlerts
-    .filter(entry => !entry.isPresentedBySystem)
-    .sort(
-      (left, right) =>
-        right.burstStartedAt - left.burstStartedAt ||
-        Number(left.isSilent) - Number(right.isSilent) ||
-        compareSeverity(left, right),
-    );
-  const countByBurst = new Map();
-  return rankedAlerts
-    .filter(({ burstStartedAt }) => {
-      const count = (countByBurst.get(burstStartedAt) ?? 0) + 1;
-      countByBurst.set(burstStartedAt, count);
-      return count <= MAX_BURST_NOTIFICATION_COUNT;
-    })
+  const entriesByBurst = new Map();
+  for (const entry of notifiedAlerts) {
+    if (!entry.isPresentedBySystem) {
+      const entries = entriesByBurst.get(entry.burstStartedAt) ?? [];
+      entries.push(entry);
+      entriesByBurst.set(entry.burstStartedAt, entries);
+    }
+  }
+  return [...entriesByBurst.values()]
+    .reverse()
+    .flatMap(entries =>
+      entries.sort(compareBurstEntries).slice(0, MAX_BURST_NOTIFICATION_COUNT),
+    )
     .slice(0, MAX_ALERT_NOTIFICATION_COUNT);
+}
+
+function compareBurstEntries(left, right) {
+  return (
+    Number(right.isFirstInBurst) - Number(left.isFirstInBurst) ||
+    compareSeverity(left, right)
+  );
 }
 
 function planSummary({ notifiedAlerts, postedRevisions }) {

@@ -36,16 +36,19 @@ test('moves to the server status without reverting to triggered', async () => {
   expect([...statuses]).toEqual(['acknowledged', 'resolved']);
 });
 
-test('keeps the action queued while the refetch fails', async () => {
-  const { application, server, getState } =
-    await startAfterUnseenAction('resolve');
-  server.failRequests('GET /alerts/a-1');
+test.each([500, 503])(
+  'keeps the action while the refetch gets %i',
+  async status => {
+    const { application, server, getState } =
+      await startAfterUnseenAction('resolve');
+    server.stubResponse('GET /alerts/a-1', { status });
 
-  application.acknowledge('a-1');
-  await advanceTime();
+    application.acknowledge('a-1');
+    await advanceTime();
 
-  expect(selectAlert(getState(), 'a-1').isUnsent).toBe(true);
-});
+    expect(selectAlert(getState(), 'a-1').isUnsent).toBe(true);
+  },
+);
 
 test('still sends a queued resolve, with its note', async () => {
   const { application, server } = await startAfterUnseenAction('acknowledge');
@@ -111,4 +114,17 @@ test('reports a conflict in the background by notification', async () => {
   expect(phone.notifications.getDisplayed()).toMatchObject([
     { body: `Already handled by ${OTHER_USER_NAME}` },
   ]);
+});
+
+test('reports a 409 as a failure when nobody has handled the alert', async () => {
+  const { application, server, getState } = await startAfterUnseenAction(
+    'acknowledge',
+    USER_NAME,
+  );
+  server.stubResponse(/resolve/, { status: 409, body: { error: 'conflict' } });
+
+  application.resolve('a-1');
+  await advanceTime();
+
+  expect(getState().failedActions).toMatchObject([{ reason: 'refused' }]);
 });

@@ -64,6 +64,21 @@ test('sends the second action on an alert only after the first', async () => {
   expect(server.getRoutes()).toContain('POST /alerts/a-1/resolve');
 });
 
+test('sends the actions that were queued offline in their order', async () => {
+  const { application, phone, server } = await startWithAlerts();
+  phone.network.setOnline(false);
+  application.acknowledge('a-1');
+  application.resolve('a-1');
+
+  phone.network.setOnline(true);
+  await advanceTime();
+
+  expect(server.getRoutes().filter(route => route.startsWith('POST'))).toEqual([
+    'POST /alerts/a-1/acknowledge',
+    'POST /alerts/a-1/resolve',
+  ]);
+});
+
 test.each(['acknowledge', 'resolve'])(
   'sends nothing for a repeated %s',
   async command => {
@@ -122,6 +137,19 @@ describe('acknowledging several alerts', () => {
     expect(getState().pendingActions).toMatchObject([{ alertId: 'a-2' }]);
   });
 
+  test('does not delay a single action', async () => {
+    const { application, server, getState } = await startWithAlerts(10);
+    server.interceptRequests(/acknowledge/, () => new Promise(() => {}));
+    application.acknowledgeAll(
+      [...getState().alertsById.keys()].filter(id => id !== 'a-1'),
+    );
+
+    application.acknowledge('a-1');
+    await advanceTime();
+
+    expect(server.getRoutes()).toContain('POST /alerts/a-1/acknowledge');
+  });
+
   test('reports mixed results in one toast', async () => {
     const { application, server, getState } = await startWithAlerts(3);
     server.applyRemoteAction('a-3', 'resolve', { shouldNotify: false });
@@ -172,7 +200,6 @@ describe('a resolve note', () => {
     application.resolve('a-1', 'Restarted it.');
 
     expect(getState().noteDrafts.get('a-1')).toBe('Restarted it.');
-    expect(getState().toasts[0].message).toMatch(/^Already handled by/);
   });
 
   test('is kept, and not sent, when it exceeds 500 characters', async () => {
@@ -183,4 +210,14 @@ describe('a resolve note', () => {
     expect(getState().pendingActions).toEqual([]);
     expect(getState().noteDrafts.get('a-1')).toHaveLength(501);
   });
+});
+
+test('names who resolved an alert that the user then tries to resolve', async () => {
+  const { application, server, getState } = await startWithAlerts();
+  server.applyRemoteAction('a-1', 'resolve');
+  await advanceTime();
+
+  application.resolve('a-1');
+
+  expect(getState().toasts[0].message).toMatch(/^Already handled by/);
 });

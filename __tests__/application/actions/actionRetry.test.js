@@ -191,3 +191,61 @@ test('cancels the system job once the queue is empty', async () => {
 
   expect(phone.backgroundTasks.isScheduled()).toBe(false);
 });
+
+test('keeps an action through a certificate error', async () => {
+  const { application, server, getState } = await startWithAlert();
+  server.failRequests(ACKNOWLEDGE_ROUTE, 'certificate');
+
+  application.acknowledge('a-1');
+  await advanceTime();
+
+  expect(getState().pendingActions).toHaveLength(1);
+});
+
+test('counts no attempt when the network drops during the request', async () => {
+  const { application, phone, server, getState } = await startWithAlert();
+  server.interceptRequests(ACKNOWLEDGE_ROUTE, () => {
+    phone.network.setOnline(false);
+    return { status: 504 };
+  });
+
+  application.acknowledge('a-1');
+  await advanceTime();
+
+  expect(getState().pendingActions).toMatchObject([{ attempts: 0 }]);
+});
+
+test('sends the action’s id as Idempotency-Key on every attempt', async () => {
+  const { server, getState } = await startInBackoff();
+  const [{ id }] = getState().pendingActions;
+
+  await advanceTime(2000);
+
+  const keys = server.requests.map(({ headers }) => headers['Idempotency-Key']);
+  expect(keys).toEqual([id, id]);
+});
+
+test('notifies of an undismissed failure when the app is left', async () => {
+  const { application, phone, server, getNotificationTitles } =
+    await startWithAlert();
+  server.stubResponse(ACKNOWLEDGE_ROUTE, { status: 500 });
+  application.acknowledge('a-1');
+  await advanceTime();
+
+  phone.appState.setForeground(false);
+  await advanceTime();
+
+  expect(getNotificationTitles()).toEqual([FAILURE_TITLE]);
+});
+
+test('names the alert of an action that fails at launch', async () => {
+  const { phone, server, restart, getNotificationTitles } =
+    await startInBackoff();
+  phone.appState.setForeground(false);
+  server.stubResponse(ACKNOWLEDGE_ROUTE, { status: 500 });
+
+  await restart();
+  await advanceTime(1000);
+
+  expect(getNotificationTitles()).toEqual([FAILURE_TITLE]);
+});

@@ -97,6 +97,29 @@ describe.each(['keychain', 'storage'])('with the %s unreadable', storeName => {
     expect(getState().phase).toBe('paired');
   });
 
+  test('the server keeps the push token', async () => {
+    const { phone, server } = await startUnreadable();
+    const { pushToken } = server.getDevice();
+    phone.appState.setForeground(false);
+    phone.network.setOnline(false);
+
+    phone.network.setOnline(true);
+    await advanceTime();
+
+    expect(pushToken).not.toBeNull();
+    expect(server.getRoutes()).not.toContain('PUT /device');
+  });
+
+  test('Pair again wins over a retry that is still reading', async () => {
+    const { application, getState, restoreStore } = await startUnreadable();
+    restoreStore();
+    application.retryLaunch();
+
+    await application.discardConnection();
+
+    expect(getState().phase).toBe('unpaired');
+  });
+
   test('Pair again leads to Welcome', async () => {
     const { application, getState } = await startUnreadable();
 
@@ -104,4 +127,66 @@ describe.each(['keychain', 'storage'])('with the %s unreadable', storeName => {
 
     expect(getState().phase).toBe('unpaired');
   });
+});
+
+test('reports a pairing that the keychain has lost, with its actions', async () => {
+  const { application, phone, restart, getState } = await startApplication({
+    alerts: buildAlerts(1),
+  });
+  phone.network.setOnline(false);
+  application.acknowledge('a-1');
+  await advanceTime();
+  await phone.keychain.clearConnection();
+
+  await restart();
+
+  expect(getState().welcomeNotice).toEqual({
+    reason: 'revoked',
+    unsentActionCount: 1,
+  });
+});
+
+test('leaves records of a later format untouched', async () => {
+  const { application, phone, restart } = await startApplication();
+  application.stop();
+  await phone.storage.setMany({ tag: '{"formatVersion":2}' });
+  const expectedEntries = phone.storage.getEntries();
+
+  await restart();
+
+  expect(phone.storage.getEntries()).toEqual(expectedEntries);
+});
+
+test('rings once both stores are readable again', async () => {
+  const { phone, restart, deliverPush } = await startApplication({
+    alerts: buildAlerts(1),
+  });
+  const stores = [phone.keychain, phone.storage];
+  stores.forEach(store => store.setFailing(true));
+  await restart();
+  stores.forEach(store => store.setFailing(false));
+
+  await deliverPush(buildPush({ ring: true }));
+
+  expect(phone.getDeviceState().isRinging).toBe(true);
+});
+
+test('rings after 10 s when the keychain never answers', async () => {
+  const { phone, restart, deliverPush } = await startApplication();
+  phone.keychain.readConnection = () => new Promise(() => {});
+  restart();
+
+  await deliverPush(buildPush({ ring: true }));
+  await advanceTime(10_000);
+
+  expect(phone.getDeviceState().isRinging).toBe(true);
+});
+
+test('launches when the network state cannot be read', async () => {
+  const { phone, restart, getState } = await startApplication();
+  jest.spyOn(phone.network, 'getIsOnline').mockRejectedValue(new Error());
+
+  await restart();
+
+  expect(getState().phase).toBe('paired');
 });

@@ -160,3 +160,12 @@ describe('the local network permission', () => {
     expect(getState().phase).toBe('paired');
   });
 });
+
+test('erases what an earlier connection left in storage', async () => {
+  const { application, phone } = await startUnpaired();
+  await phone.storage.setMany({ 'record:stale': '[]' });
+
+  await application.pair(VALUES);
+
+  expect(phone.storage.getEntries()).not.toHaveProperty('record:stale');
+});

@@ -35,44 +35,52 @@ describe.each([
   ['a 401', revokeDevice],
   ['Unpair', ({ application }) => application.unpair()],
 ])('%s', (_, disconnect) => {
-  test('erases the keychain, the storage and the state', async () => {
-    const context = await startWithActivity();
+  let phone, server, getState;
 
+  beforeEach(async () => {
+    const context = await startWithActivity();
+    ({ phone, server, getState } = context);
     await disconnect(context);
+  });
+
+  test('erases the keychain and the storage', async () => {
     await advanceTime(120_000);
 
-    expect(await context.phone.keychain.readConnection()).toBeNull();
-    expect(context.phone.storage.getEntries()).toEqual({});
-    expect(context.getState()).toMatchObject({
+    expect(await phone.keychain.readConnection()).toBeNull();
+    expect(phone.storage.getEntries()).toEqual({});
+  });
+
+  test('resets the state', () => {
+    expect(getState()).toMatchObject({
       phase: 'unpaired',
       alertsById: new Map(),
       pendingActions: [],
     });
   });
 
-  test('stops the ring and clears the tray and the badge', async () => {
-    const context = await startWithActivity();
-
-    await disconnect(context);
-
-    expect(context.phone.getDeviceState()).toMatchObject({
-      isRinging: false,
-      notifications: [],
-    });
-    expect(context.phone.notifications.getBadgeCount()).toBe(0);
+  test('stops the ring', () => {
+    expect(phone.getDeviceState().isRinging).toBe(false);
   });
 
-  test('ends the push registration, the socket and all retries', async () => {
-    const context = await startWithActivity();
-    const { phone, server } = context;
+  test('clears the tray and the badge', () => {
+    expect(phone.getDeviceState().notifications).toEqual([]);
+    expect(phone.notifications.getBadgeCount()).toBe(0);
+  });
 
-    await disconnect(context);
+  test('ends the push registration', () => {
+    expect(phone.pushService.isRegistered()).toBe(false);
+  });
+
+  test('closes the socket', () => {
+    expect(server.getSocketCount()).toBe(0);
+  });
+
+  test('ends all retries', async () => {
     server.clearRequests();
+
     await advanceTime(120_000);
 
-    expect(phone.pushService.isRegistered()).toBe(false);
     expect(phone.backgroundTasks.isScheduled()).toBe(false);
-    expect(server.getSocketCount()).toBe(0);
     expect(server.requests).toEqual([]);
   });
 });
@@ -172,4 +180,27 @@ test('unpairs locally, with a note, when the server is unreachable', async () =>
     phase: 'unpaired',
     welcomeNotice: { reason: 'unpairedLocally' },
   });
+});
+
+test('posts the disconnect message when the app leaves the foreground', async () => {
+  const context = await startApplication();
+  await revokeDevice(context);
+
+  context.phone.appState.setForeground(false);
+  await advanceTime();
+
+  expect(context.phone.notifications.getDisplayed()).toMatchObject([
+    { title: DISCONNECT_MESSAGE },
+  ]);
+});
+
+test('removes the disconnect message on pairing again', async () => {
+  const context = await startApplication();
+  context.phone.appState.setForeground(false);
+  await revokeDevice(context);
+  context.phone.appState.setForeground(true);
+
+  await pairAgain(context);
+
+  expect(context.phone.notifications.getDisplayed()).toEqual([]);
 });

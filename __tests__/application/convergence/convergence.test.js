@@ -1,13 +1,15 @@
 import fc from 'fast-check';
-import { selectOpenAlerts } from '../../../src/application/selectors';
-import { parseAlert } from '../../../src/domain/alertParsing';
-import { USER_NAME } from '../../support/fixtures';
 import { stopApplications } from '../../support/startApplication';
+import {
+  expectAppliedOnceOrReported,
+  expectConvergence,
+  expectWipe,
+} from './invariants';
 import { ALERT_IDS, startSimulation } from './simulation';
 
 jest.useFakeTimers();
 
-const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 150);
+const SEQUENCE_COUNT = Number(process.env.SEQUENCE_COUNT ?? 300);
 const SEED = Number(process.env.SEQUENCE_SEED ?? 1);
 const TIMEOUT_MS = SEQUENCE_COUNT * 2000;
 
@@ -40,11 +42,11 @@ const stepArbitrary = fc.record({
     })),
   ),
   alertId: fc.constantFrom(...ALERT_IDS),
-  flag: fc.boolean(),
+  isEnabled: fc.boolean(),
   index: fc.nat(5),
   durationMs: fc.constantFrom(100, 2000, 5000, 30_000, 400_000),
   mode: fc.constantFrom(
-    'healthy',
+    'reliable',
     'requestDelayed',
     'replyDelayed',
     'requestLost',
@@ -53,36 +55,6 @@ const stepArbitrary = fc.record({
     'rejecting',
   ),
 });
-
-function expectConvergence({ server, getState }) {
-  const serverAlerts = server.alertStore.listOpenAlerts().alerts;
-  expect(getState().pendingActions).toEqual([]);
-  expect(new Set(selectOpenAlerts(getState()))).toEqual(
-    new Set(serverAlerts.map(parseAlert)),
-  );
-}
-
-async function expectWipe({ phone, getState }) {
-  expect(getState().phase).toBe('unpaired');
-  expect(getState().alertsById.size).toBe(0);
-  expect(phone.storage.getEntries()).toEqual({});
-  expect(await phone.keychain.readConnection()).toBeNull();
-}
-
-function expectAppliedOnceOrReported({ recorder, server }) {
-  for (const { alertId, action, note } of recorder.getUnreportedActions()) {
-    const userEvents = server.alertStore
-      .getDetail(alertId)
-      .events.filter(({ actor }) => actor === USER_NAME);
-    // The user's own earlier resolution also satisfies an acknowledgement.
-    const isAcknowledgement =
-      action === 'ack' && userEvents[0]?.type !== 'resolved';
-    const type = isAcknowledgement ? 'acknowledged' : 'resolved';
-    expect(userEvents.filter(event => event.type === type)).toMatchObject([
-      note ? { note } : {},
-    ]);
-  }
-}
 
 async function runSequence(steps) {
   const simulation = await startSimulation();
@@ -101,8 +73,11 @@ test(
       async steps => {
         const simulation = await runSequence(steps);
 
-        const isRevoked = simulation.server.getDevice() === null;
-        await (isRevoked ? expectWipe : expectConvergence)(simulation);
+        if (simulation.server.getDevice()) {
+          expectConvergence(simulation);
+        } else {
+          await expectWipe(simulation);
+        }
         expectAppliedOnceOrReported(simulation);
         expect(simulation.recorder.getReappearedIds()).toEqual([]);
       },

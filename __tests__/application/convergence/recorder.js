@@ -15,7 +15,7 @@ export function createRecorder() {
       }
     }
     for (const alert of state.alertsById.values()) {
-      // Absence from a list confirms no status, so a late push still pages.
+      // Absence from a list confirms no status, so a late push still notifies.
       const isKnownClosed =
         confirmedResolvedIds.has(alert.id) ||
         (removedIds.has(alert.id) && !alert.isPartial);

@@ -5,6 +5,11 @@ import {
   buildPushForAlert,
 } from '../../support/fixtures';
 import { advanceTime, startApplication } from '../../support/startApplication';
+import {
+  expectActionShown,
+  expectNotified,
+  expectUnsentMarked,
+} from './invariants';
 import { createRecorder } from './recorder';
 
 export const ALERT_IDS = ['a-1', 'a-2', 'a-3'];
@@ -31,12 +36,12 @@ export async function startSimulation() {
   const delayedMessages = [];
   const delayedPushes = [];
   let application;
-  let transportMode = 'healthy';
+  let transportMode = 'reliable';
 
   const delayMessage = () =>
     new Promise(resolve => delayedMessages.push(resolve));
   const transports = {
-    healthy: getResponse => getResponse(),
+    reliable: getResponse => getResponse(),
     requestDelayed: getResponse => delayMessage().then(getResponse),
     replyDelayed(getResponse) {
       const response = getResponse();
@@ -71,29 +76,39 @@ export async function startSimulation() {
   }
 
   const steps = {
-    acknowledge: ({ alertId }) => application.acknowledge(alertId),
+    acknowledge({ alertId }) {
+      application.acknowledge(alertId);
+      expectActionShown(context.getState(), alertId, 'ack');
+    },
     acknowledgeAll: () => application.acknowledgeAll(ALERT_IDS),
-    resolve: ({ alertId }) => application.resolve(alertId, `Fixed ${alertId}`),
+    resolve({ alertId }) {
+      application.resolve(alertId, `Fixed ${alertId}`);
+      expectActionShown(context.getState(), alertId, 'resolve');
+    },
     openDetail: ({ alertId }) => application.watchAlertDetail(alertId),
     refresh() {
       application.refresh();
     },
-    remoteAction: ({ alertId, flag, index }) =>
-      server.applyRemoteAction(alertId, flag ? 'resolve' : 'acknowledge', {
+    remoteAction: ({ alertId, isEnabled, index }) =>
+      server.applyRemoteAction(alertId, isEnabled ? 'resolve' : 'acknowledge', {
         shouldNotify: index % 2 === 0,
       }),
-    push: ({ alertId, flag }) => context.deliverPush(createPush(alertId, flag)),
-    delayPush: ({ alertId, flag }) =>
-      delayedPushes.push(createPush(alertId, flag)),
+    async push({ alertId, isEnabled }) {
+      const push = createPush(alertId, isEnabled);
+      await context.deliverPush(push);
+      expectNotified(context.getState(), push);
+    },
+    delayPush: ({ alertId, isEnabled }) =>
+      delayedPushes.push(createPush(alertId, isEnabled)),
     releasePush: ({ index }) =>
       context.deliverPush(removeAt(delayedPushes, index)),
     releaseMessage: ({ index }) => removeAt(delayedMessages, index)?.(),
     setTransport({ mode }) {
       transportMode = mode;
     },
-    setOnline: ({ flag }) => phone.network.setOnline(flag),
-    setForeground: ({ flag }) => phone.appState.setForeground(flag),
-    setSocketAvailable: ({ flag }) => server.setSocketAvailable(flag),
+    setOnline: ({ isEnabled }) => phone.network.setOnline(isEnabled),
+    setForeground: ({ isEnabled }) => phone.appState.setForeground(isEnabled),
+    setSocketAvailable: ({ isEnabled }) => server.setSocketAvailable(isEnabled),
     advanceTime: ({ durationMs }) => advanceTime(durationMs),
     restart: async () =>
       attachApplication(await context.restart(recorder.recordStore)),
@@ -107,11 +122,12 @@ export async function startSimulation() {
     async runStep(step) {
       await steps[step.name](step);
       await advanceTime();
+      expectUnsentMarked(context);
     },
 
     /** Ends every fault, and leaves the app to recover with no user action. */
     async recover() {
-      transportMode = 'healthy';
+      transportMode = 'reliable';
       phone.network.setOnline(true);
       phone.appState.setForeground(true);
       server.setSocketAvailable(true);

@@ -27,25 +27,42 @@ describe('a ringing push in the same burst', () => {
     expect(getCallAlertIds()).toEqual(['a-1', 'a-2']);
   });
 
-  test('takes over the call, without a new ring, if more severe', async () => {
-    const { deliverRing, getCallAlertIds, getDeviceState } = await startCall();
+  test('takes over the call if it is more severe', async () => {
+    const { deliverRing, getCallAlertIds } = await startCall();
 
     await deliverRing('a-2', 'critical');
 
     expect(getCallAlertIds()).toEqual(['a-2', 'a-1']);
+  });
+
+  test('does not restart the sound', async () => {
+    const { deliverRing, getDeviceState } = await startCall();
+
+    await deliverRing('a-2', 'critical');
+
     expect(getDeviceState()).toMatchObject({ isRinging: true, ringCount: 1 });
   });
 });
 
-test('restarts the sound and the timeout for a later burst', async () => {
-  const { deliverRing, getCallAlertIds, getDeviceState } = await startCall();
-  await advanceTime(20_000);
+describe('a ringing push in a later burst', () => {
+  test('restarts the sound', async () => {
+    const { deliverRing, getDeviceState } = await startCall();
+    await advanceTime(20_000);
 
-  await deliverRing('a-2');
+    await deliverRing('a-2');
 
-  expect(getDeviceState().ringCount).toBe(2);
-  await advanceTime(59_000);
-  expect(getCallAlertIds()).toEqual(['a-1', 'a-2']);
+    expect(getDeviceState().ringCount).toBe(2);
+  });
+
+  test('extends the call by 60 s', async () => {
+    const { deliverRing, getCallAlertIds } = await startCall();
+    await advanceTime(20_000);
+
+    await deliverRing('a-2');
+    await advanceTime(59_000);
+
+    expect(getCallAlertIds()).toEqual(['a-1', 'a-2']);
+  });
 });
 
 test('rings for 60 s, then leaves the alert’s notification', async () => {
@@ -183,4 +200,36 @@ test('rings in the foreground without the notification permission', async () => 
   await deliverPush(buildPush({ ring: true }));
 
   expect(phone.getDeviceState().isRinging).toBe(true);
+});
+
+test('keeps ringing when the clock is set back', async () => {
+  const { phone, getDeviceState } = await startCall();
+  jest.setSystemTime(Date.now() - 2000);
+
+  phone.appState.setForeground(false);
+  await advanceTime();
+
+  expect(getDeviceState().isRinging).toBe(true);
+});
+
+test('does not extend a silence when the clock is set back', async () => {
+  const { application, deliverRing, getDeviceState } = await startCall();
+  application.silenceIncomingCall();
+  jest.setSystemTime(Date.now() - 3_600_000);
+
+  await deliverRing('a-2');
+
+  expect(getDeviceState().isRinging).toBe(true);
+});
+
+test('does not mute a notification for a call whose timer was suspended', async () => {
+  const { phone, deliverPush } = await startCall();
+  jest.setSystemTime(Date.now() + 300_000);
+
+  await deliverPush(buildPush({ alertId: 'a-2' }));
+
+  expect(phone.notifications.getDisplayed().at(-1)).toMatchObject({
+    id: 'a-2',
+    isSilent: false,
+  });
 });

@@ -36,7 +36,7 @@ test('makes one sound for a burst', async () => {
   expect(audible).toMatchObject([{ id: 'a-1' }]);
 });
 
-test('notifies again when a later burst pages for the same alert', async () => {
+test('notifies again when a later burst names the same alert', async () => {
   const { alerts, notifications, deliverPush } =
     await startWithNotifications(1);
   await advanceTime(60_000);
@@ -53,6 +53,21 @@ test('makes room for a new alert in a full tray', async () => {
   expect(getDisplayed('alert').at(-1)).toMatchObject({
     id: 'a-30',
     isSilent: false,
+  });
+});
+
+test('restores an evicted notification without sound', async () => {
+  const { application, getDisplayed } = await startWithNotifications(
+    16,
+    10_000,
+  );
+
+  application.acknowledge('a-16');
+  await advanceTime(1000);
+
+  expect(getDisplayed('alert').at(-1)).toMatchObject({
+    id: 'a-1',
+    isSilent: true,
   });
 });
 

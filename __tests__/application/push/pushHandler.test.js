@@ -99,6 +99,16 @@ describe('after a confirmed acknowledgement', () => {
 
     expect(phone.getDeviceState().isRinging).toBe(true);
   });
+
+  test('the call of a push without updatedAt can be acknowledged', async () => {
+    const { application, getState, deliverPush, latePush } =
+      await startAfterAcknowledgement();
+    await deliverPush({ ...latePush, updatedAt: undefined });
+
+    application.acknowledgeIncomingCall('a-1');
+
+    expect(getState().pendingActions).toHaveLength(1);
+  });
 });
 
 test('rings for an alert whose acknowledgement is still unsent', async () => {

@@ -96,3 +96,26 @@ test('keeps the token on the server when a later fetch fails', async () => {
 
   expect(server.getDevice().pushToken).toBe(pushToken);
 });
+
+test('does not take a login page as the server’s confirmation', async () => {
+  const { phone, server } = await startApplication();
+  const loginPage = { status: 200, body: '<html></html>', isHtml: true };
+  const restoreServer = server.stubResponse('PUT /device', loginPage);
+  await phone.pushService.rotateToken('rotated');
+  restoreServer();
+
+  await returnToForeground(phone);
+
+  expect(server.getDevice().pushToken).toBe('rotated');
+});
+
+test('notifies when the push service ends the registration', async () => {
+  const { phone } = await startApplication();
+  phone.appState.setForeground(false);
+
+  await phone.pushService.rotateToken(null);
+
+  expect(phone.notifications.getDisplayed()).toMatchObject([
+    { title: 'Alerts won’t reach you by push' },
+  ]);
+});

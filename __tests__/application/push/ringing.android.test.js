@@ -127,3 +127,102 @@ test('shows the call without sound when the channel is silenced', async () => {
     notifications: [{ id: 'a-1' }],
   });
 });
+
+test('keeps ringing when the screen locks during a foreground call', async () => {
+  const { phone, deliverPush } = await startApplication();
+  await deliverPush(buildPush({ ring: true }));
+
+  phone.appState.setForeground(false);
+  await advanceTime(1000);
+
+  expect(phone.getDeviceState().isRinging).toBe(true);
+});
+
+describe('with a second alert in a background call', () => {
+  async function startCallWithSecondAlert(severity) {
+    const context = await startBackgroundCall();
+    const alert = context.server.alertStore.addAlert(
+      buildAlert({ id: 'a-2', severity }),
+    );
+    await context.deliverPush(buildPushForAlert(alert, { ring: true }));
+    return context;
+  }
+
+  test.each([
+    ['high', false],
+    ['critical', true],
+  ])(
+    'of severity %s, rings after a press on the first: %s',
+    async (severity, expected) => {
+      const { phone, callNotificationId } =
+        await startCallWithSecondAlert(severity);
+
+      phone.notifications.respond(callNotificationId, 'acknowledge');
+      await advanceTime();
+
+      expect(phone.getDeviceState().isRinging).toBe(expected);
+    },
+  );
+
+  test('the call notification moves to it once the first is handled', async () => {
+    const { phone, server, deliverPush } =
+      await startCallWithSecondAlert('low');
+    const alert = server.applyRemoteAction('a-1', 'resolve');
+
+    await deliverPush(buildPushForAlert(alert, { type: 'update' }));
+
+    const callNotifications = phone.notifications
+      .getDisplayed()
+      .filter(({ kind }) => kind === 'incomingCall');
+    expect(callNotifications).toMatchObject([{ alertId: 'a-2' }]);
+  });
+});
+
+test('does not ring again for the burst that the user silenced', async () => {
+  const { phone, deliverPush, callNotificationId } =
+    await startBackgroundCall();
+  phone.notifications.respond(callNotificationId, 'silence');
+  await advanceTime(1000);
+
+  await deliverPush(buildPush({ alertId: 'a-2', ring: true }));
+
+  expect(phone.getDeviceState().isRinging).toBe(false);
+});
+
+test('rings for a call that was saved but not posted before process death', async () => {
+  const { phone, restart, deliverPush } = await startInBackground();
+  jest
+    .spyOn(phone.notifications, 'display')
+    .mockReturnValueOnce(new Promise(() => {}));
+  await deliverPush(buildPush({ ring: true }));
+
+  await restart();
+
+  expect(phone.getDeviceState().isRinging).toBe(true);
+});
+
+test('gives the alert’s notification a sound when the call cannot be posted', async () => {
+  const { phone, deliverPush } = await startInBackground();
+  jest.spyOn(phone.notifications, 'display').mockRejectedValueOnce(new Error());
+
+  await deliverPush(buildPush({ ring: true }));
+
+  expect(phone.notifications.getDisplayed()).toMatchObject([
+    { kind: 'alert', isSilent: false },
+  ]);
+});
+
+test('sends an Acknowledge that was pressed just before process death', async () => {
+  const { phone, server, restart, callNotificationId } =
+    await startBackgroundCall();
+  jest
+    .spyOn(phone.storage, 'getAllKeys')
+    .mockReturnValueOnce(new Promise(() => {}));
+  await restart();
+  phone.notifications.respond(callNotificationId, 'acknowledge');
+  await advanceTime();
+
+  await restart();
+
+  expect(server.alertStore.getDetail('a-1').alert.status).toBe('acknowledged');
+});

@@ -75,3 +75,16 @@ test('acknowledges from a push that started the app', async () => {
 
   expect(server.alertStore.getDetail('a-1').alert.status).toBe('acknowledged');
 });
+
+test('removes the notification of a call that expired after process death', async () => {
+  const { application, phone, restart, deliverPush } = await startApplication({
+    alerts: [buildAlert()],
+  });
+  await deliverPush(buildPush({ ring: true }));
+  application.stop();
+  await advanceTime(120_000);
+
+  await restart();
+
+  expect(phone.getDeviceState().notifications).toMatchObject([{ id: 'a-1' }]);
+});

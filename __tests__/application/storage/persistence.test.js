@@ -111,17 +111,44 @@ test('reports a queue that cannot be read', async () => {
   expect(getState().toasts[0].message).toMatch(/couldn’t be read/);
 });
 
-test('sends an action that cannot be saved, and flags the storage', async () => {
-  const { application, phone, server, getState } = await startApplication({
-    alerts: [buildAlert()],
-  });
-  phone.storage.setFailing(true);
+describe('an action that cannot be saved', () => {
+  async function acknowledgeWithFailingStorage() {
+    const context = await startApplication({ alerts: [buildAlert()] });
+    context.phone.storage.setFailing(true);
+    context.application.acknowledge('a-1');
+    await advanceTime();
+    return context;
+  }
 
-  application.acknowledge('a-1');
+  test('is still sent', async () => {
+    const { server } = await acknowledgeWithFailingStorage();
+
+    expect(server.getRoutes()).toEqual(['POST /alerts/a-1/acknowledge']);
+  });
+
+  test('flags the storage', async () => {
+    const { getState } = await acknowledgeWithFailingStorage();
+
+    expect(getState().hasStorageError).toBe(true);
+  });
+});
+
+test('saves the queue while cache writes fail', async () => {
+  const { application, phone, server, restart, getState } =
+    await startWithQueuedAction();
+  const { setMany } = phone.storage;
+  phone.storage.setMany = entries =>
+    'cache:alert:a-3' in entries
+      ? Promise.reject(new Error('The disk is full'))
+      : setMany(entries);
+  server.alertStore.addAlert(buildAlert({ id: 'a-3' }));
   await advanceTime();
 
-  expect(server.getRoutes()).toEqual(['POST /alerts/a-1/acknowledge']);
-  expect(getState().hasStorageError).toBe(true);
+  application.acknowledge('a-2');
+  await advanceTime();
+  await restart();
+
+  expect(getState().pendingActions).toHaveLength(2);
 });
 
 test('repeats a failed write once the storage recovers', async () => {

@@ -190,18 +190,51 @@ describe('a list that is cut at the limit', () => {
   });
 });
 
-test('counts malformed alerts and lists the others', async () => {
-  const { application, server, getState } = await startApplication();
-  const alerts = [null, { id: 'no-status' }, { status: 'triggered' }];
-  server.stubResponse('GET /alerts', {
-    status: 200,
-    body: { alerts: [...alerts, buildAlert()], totalCount: 4 },
+describe('a list with malformed alerts', () => {
+  async function refreshWithMalformedAlerts(storedAlerts) {
+    const context = await startApplication({ alerts: storedAlerts });
+    const malformedAlerts = [
+      null,
+      { id: 'a-2', status: 'escalated' },
+      { status: 'triggered' },
+    ];
+    context.server.stubResponse('GET /alerts', {
+      status: 200,
+      body: { alerts: [...malformedAlerts, buildAlert()], totalCount: 4 },
+    });
+    await context.application.refresh();
+    return context.getState();
+  }
+
+  test('still shows the others', async () => {
+    expect(getOpenIds(await refreshWithMalformedAlerts([]))).toEqual(['a-1']);
   });
 
-  await application.refresh();
+  test('counts them', async () => {
+    expect((await refreshWithMalformedAlerts([])).malformedAlertCount).toBe(3);
+  });
 
-  expect(getOpenIds(getState())).toEqual(['a-1']);
-  expect(getState().malformedAlertCount).toBe(3);
+  test('keeps the stored copy of one that it names', async () => {
+    const state = await refreshWithMalformedAlerts(buildAlerts(2));
+
+    expect(getOpenIds(state)).toContain('a-2');
+  });
+});
+
+test('ignores a late reply with an older timeline', async () => {
+  const { application, server, getState } = await startApplication({
+    alerts: [buildAlert()],
+  });
+  const releaseReply = server.deferNextReply('GET /alerts/a-1');
+  application.watchAlertDetail('a-1');
+  await advanceTime();
+  server.applyRemoteAction('a-1', 'acknowledge');
+  await advanceTime();
+
+  releaseReply();
+  await advanceTime();
+
+  expect(getState().timelines.get('a-1').at(-1).type).toBe('acknowledged');
 });
 
 test.each([

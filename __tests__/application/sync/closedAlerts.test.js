@@ -136,3 +136,17 @@ test('drops cached alerts once they are seven days old', async () => {
 
   expect(getClosedIds()).toEqual(['a-1']);
 });
+
+test('keeps the latest 500 closed alerts through a restart', async () => {
+  const alerts = buildAlerts(520, () => ({ status: 'resolved' }));
+  const { application, restart, getState, getClosedIds } =
+    await startWithFirstPage(alerts);
+  while (getState().closedList.hasMore) {
+    await application.loadMoreClosedAlerts();
+  }
+  await advanceTime();
+
+  await restart();
+
+  expect(getClosedIds()).toHaveLength(500);
+});

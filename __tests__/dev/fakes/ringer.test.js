@@ -11,6 +11,15 @@ test('plays nothing when started in the background', () => {
   expect(phone.getDeviceState().ringCount).toBe(0);
 });
 
+test('stops when the app leaves the foreground', () => {
+  const phone = createFakePhone({ platform: 'android' });
+  phone.ringer.start(60000);
+
+  phone.appState.setForeground(false);
+
+  expect(phone.getDeviceState().isRinging).toBe(false);
+});
+
 test.each([
   ['android', false],
   ['ios', true],

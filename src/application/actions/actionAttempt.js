@@ -1,6 +1,9 @@
 import { parseText } from '../../domain/fieldParsing';
-import { MAX_ATTEMPT_COUNT } from '../../domain/pendingActions';
-import { isTransientError } from '../../domain/requestError';
+import {
+  isActionAllowed,
+  MAX_ATTEMPT_COUNT,
+} from '../../domain/pendingActions';
+import { isTransientError, RequestError } from '../../domain/requestError';
 
 /**
  * Sends `pendingAction` once. Resolves with the fields of its outcome:
@@ -12,24 +15,32 @@ export async function attemptAction({ scope, api, ingestion }, pendingAction) {
   const checkpoint = ingestion.createCheckpoint();
   const { userName } = scope.getState().connection;
   try {
-    const outcome = await sendAction(api, pendingAction, userName);
+    const outcome = await requestOutcome(api, pendingAction, userName);
     return { ...outcome, detail: { ...outcome.detail, checkpoint } };
   } catch (error) {
     return getErrorOutcome(error, pendingAction, scope.getState().isOnline);
   }
 }
 
-async function sendAction(api, pendingAction, userName) {
+async function requestOutcome(api, pendingAction, userName) {
   try {
     return { result: 'delivered', detail: await api.sendAction(pendingAction) };
   } catch (error) {
     if (error.code !== 'conflict') {
       throw error;
     }
-    // The action stays queued until this reply, so its row never reverts.
-    const detail = await api.getAlert(pendingAction.alertId);
-    const { resolvedBy, acknowledgedBy } = detail.alert;
-    const actor = parseText(error.body?.actor) || resolvedBy || acknowledgedBy;
+    // The action stays queued until this succeeds, so its row never reverts.
+    const detail = await api.getAlert(pendingAction.alertId).catch(() => {
+      throw new RequestError('unreachable');
+    });
+    const { status, resolvedBy, acknowledgedBy } = detail.alert;
+    // The 409 was a refusal: nobody has handled the alert.
+    if (isActionAllowed(status, pendingAction.action)) {
+      throw error;
+    }
+    const actor =
+      parseText(error.body?.actor) ||
+      (status === 'resolved' ? resolvedBy : acknowledgedBy);
     return actor === userName
       ? getOwnConflictOutcome(pendingAction, detail)
       : { result: 'failed', reason: 'conflict', actor, detail };
@@ -44,7 +55,7 @@ function getOwnConflictOutcome({ note }, detail) {
 
 function getErrorOutcome(error, pendingAction, isOnline) {
   if (!isTransientError(error)) {
-    const reason = error.code === 'notFound' ? 'notFound' : 'rejected';
+    const reason = error.code === 'notFound' ? 'notFound' : 'refused';
     return { result: 'failed', reason };
   }
   const attempts = pendingAction.attempts + (isOnline ? 1 : 0);

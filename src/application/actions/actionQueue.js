@@ -8,7 +8,7 @@ import {
 } from '../../domain/pendingActions';
 import { removeEntries, setRecentEntry } from '../../domain/recentEntries';
 import { truncateText } from '../../domain/truncateText';
-import { selectActionsByAlert, selectCanSend } from '../selectors';
+import { selectActionsByAlert, selectIsSendPossible } from '../selectors';
 import { showToast } from '../toasts';
 
 // Together these keep the drafts record under Android's row size limit.
@@ -22,9 +22,14 @@ export function createActionQueue({ scope, adapters, sender }) {
     const targetIds = new Set(alertIds);
     const isTarget = ({ alertId }) => targetIds.has(alertId);
     const actionsByAlertId = selectActionsByAlert(state);
+    const notifiedIds = new Set(
+      state.notifiedAlerts.map(entry => entry.alertId),
+    );
     const isAllowed = alertId => {
-      // A notification can name an alert that the cache lacks.
-      const status = state.alertsById.get(alertId)?.status ?? 'triggered';
+      // A notification is newer evidence than the cache, which can lack its alert.
+      const alert = state.alertsById.get(alertId);
+      const status =
+        alert && !notifiedIds.has(alertId) ? alert.status : 'triggered';
       const queuedActions = actionsByAlertId.get(alertId);
       return isActionAllowed(getDisplayedStatus(status, queuedActions), action);
     };
@@ -45,7 +50,7 @@ export function createActionQueue({ scope, adapters, sender }) {
     if (
       addedActions.length > 0 &&
       state.isForeground &&
-      !selectCanSend(state)
+      !selectIsSendPossible(state)
     ) {
       showToast(scope, OFFLINE_TOAST);
     }
@@ -63,7 +68,7 @@ export function createActionQueue({ scope, adapters, sender }) {
   }
 
   /** The note stays a draft until the server has it. */
-  function resolve(alertId, typedNote = '') {
+  function resolveAlert(alertId, typedNote = '') {
     const note = typedNote.trim();
     const alert = scope.getState().alertsById.get(alertId);
     const isQueued = selectActionsByAlert(scope.getState())
@@ -86,10 +91,25 @@ export function createActionQueue({ scope, adapters, sender }) {
     }
   }
 
+  // The user may not have seen a failure: Android's lock screen call counts as
+  // foreground, but shows neither toasts nor banners.
+  function notifyOfUndismissedFailures(isForeground) {
+    const { failedActions } = scope.getState();
+    if (!isForeground && failedActions.length > 0) {
+      scope.setState({
+        failedActions: failedActions.map(entry => ({
+          ...entry,
+          shouldNotify: true,
+        })),
+      });
+    }
+  }
+
+  scope.watchState(state => state.isForeground, notifyOfUndismissedFailures);
+
   return {
-    acknowledge: alertId => enqueueActions([alertId], 'ack'),
-    acknowledgeAll: alertIds => enqueueActions(alertIds, 'ack'),
-    resolve,
+    acknowledgeAlerts: alertIds => enqueueActions(alertIds, 'ack'),
+    resolveAlert,
     saveNoteDraft,
     dismissFailedActions: () => scope.setState({ failedActions: [] }),
   };

@@ -5,22 +5,24 @@ import {
   isReportable,
   removeToastedConflicts,
 } from '../../domain/actionOutcomes';
-import { getQuotedTitle } from '../../domain/noticePlan';
-import { selectActionsByAlert, selectCanSend } from '../selectors';
+import { getShortTitle } from '../../domain/noticePlan';
+import { selectActionsByAlert, selectIsSendPossible } from '../selectors';
 import { showToast } from '../toasts';
 import { attemptAction } from './actionAttempt';
 import { createBackoff } from './backoff';
 
-const MAX_CONCURRENT_REQUEST_COUNT = 4;
+const MAX_BULK_REQUEST_COUNT = 4;
+const MAX_SINGLE_REQUEST_COUNT = 2;
 
-// A state update costs time in proportion to the number of alerts, so the
-// replies to "Acknowledge all" are committed in batches.
-const COMMIT_INTERVAL_MS = 200;
+// Each commit rewrites the queue, so a long queue is committed less often.
+const MIN_COMMIT_INTERVAL_MS = 100;
+const COMMIT_INTERVAL_MS_PER_ACTION = 2;
 
 /** Sends the queue: in order for each alert, and a few alerts at a time. */
 export function createActionSender(context) {
   const { scope, ingestion, persistence } = context;
-  const limitConcurrency = pLimit(MAX_CONCURRENT_REQUEST_COUNT);
+  const limitBulkRequests = pLimit(MAX_BULK_REQUEST_COUNT);
+  const limitSingleRequests = pLimit(MAX_SINGLE_REQUEST_COUNT);
   const backoff = createBackoff(scope, sendDueActions);
   /** Id of each alert with an action in flight, to those who await its reply. */
   const replyListenersByAlertId = new Map();
@@ -28,12 +30,12 @@ export function createActionSender(context) {
   let unreportedOutcomes = [];
   let cancelCommitTimer = null;
 
-  function canSend() {
-    return scope.isActive() && selectCanSend(scope.getState());
+  function isSendPossible() {
+    return scope.isActive() && selectIsSendPossible(scope.getState());
   }
 
   async function sendDueActions() {
-    if (!canSend()) {
+    if (!isSendPossible()) {
       return;
     }
     const dueActions = [...selectActionsByAlert(scope.getState()).values()]
@@ -43,27 +45,34 @@ export function createActionSender(context) {
     dueActions.forEach(({ alertId }) =>
       replyListenersByAlertId.set(alertId, []),
     );
-    await scope.trackWork(
-      persistence
-        .saveChanges()
-        .then(() => limitConcurrency.map(dueActions, sendAction)),
-    );
+    await scope.trackWork(sendActions(dueActions));
   }
 
-  async function sendAction(pendingAction) {
+  async function sendActions(actions) {
+    await persistence.saveChanges();
+    // The cache has the titles that the report of a failure needs.
+    await persistence.waitForCache();
+    // A single action must not wait behind "Acknowledge all".
+    const limit =
+      actions.length === 1 ? limitSingleRequests : limitBulkRequests;
+    await limit.map(actions, runAttempt);
+  }
+
+  async function runAttempt(pendingAction) {
     const { alertsById } = scope.getState();
-    const alertTitle = getQuotedTitle(alertsById, pendingAction.alertId);
-    const outcome = canSend()
+    const alertTitle = getShortTitle(alertsById, pendingAction.alertId);
+    const outcome = isSendPossible()
       ? await attemptAction(context, pendingAction)
       : { result: 'queued' };
     uncommittedOutcomes.push({ ...pendingAction, alertTitle, ...outcome });
     if (uncommittedOutcomes.length === replyListenersByAlertId.size) {
       commitOutcomes();
     } else {
-      cancelCommitTimer ??= scope.setTrackedTimer(
-        commitOutcomes,
-        COMMIT_INTERVAL_MS,
+      const intervalMs = Math.max(
+        replyListenersByAlertId.size * COMMIT_INTERVAL_MS_PER_ACTION,
+        MIN_COMMIT_INTERVAL_MS,
       );
+      cancelCommitTimer ??= scope.setTrackedTimer(commitOutcomes, intervalMs);
     }
   }
 

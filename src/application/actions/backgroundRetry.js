@@ -1,3 +1,5 @@
+import { ignoreFailure } from '../ignoreFailure';
+
 function selectHasUnsentWork({ pendingActions, pushRegistration }) {
   return (
     pendingActions.length > 0 ||
@@ -14,11 +16,11 @@ export function startBackgroundRetry({ scope, adapters, sendUnsentWork }) {
 
   // The system can refuse a job; the next launch or foreground then sends.
   const updateSchedule = scope.createSerialTask(() =>
-    Promise.allSettled([
+    ignoreFailure(
       selectHasUnsentWork(scope.getState())
         ? backgroundTasks.scheduleRetry()
         : backgroundTasks.cancelRetry(),
-    ]),
+    ),
   );
   scope.watchState(selectHasUnsentWork, updateSchedule);
 

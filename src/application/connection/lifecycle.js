@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { buildDisconnectNotice } from '../../domain/noticePlan';
+import { ignoreFailure } from '../ignoreFailure';
 import { createServerApi } from '../serverApi';
 import { createSessionState } from '../state';
 import { restoreRecords } from '../storage/records';
@@ -10,6 +10,7 @@ import {
   readStoredConnection,
   writeStoredConnection,
 } from './storedConnection';
+import { createWipe } from './wipe';
 
 const LOST_QUEUE_TOAST = {
   message: 'Your unsent actions couldn’t be read. Check your open alerts.',
@@ -18,10 +19,11 @@ const LOST_QUEUE_TOAST = {
 
 /** Moves the application between its phases, one transition at a time. */
 export function createLifecycle({ store, adapters }) {
-  const { backgroundTasks, notifications, pushService, serverClient } =
-    adapters;
+  const { notifications, serverClient } = adapters;
+  const wipe = createWipe({ store, adapters });
   const runTransition = pLimit(1);
   let session = null;
+  let retryPromise = null;
 
   function beginSession({ deviceId, isStorageReadable, state }) {
     store.setState({ ...createSessionState(), ...state });
@@ -40,128 +42,98 @@ export function createLifecycle({ store, adapters }) {
     await endedSession?.end();
   }
 
+  function wipeConnection(reason) {
+    const sessionEnd = endSession();
+    wipe.resetState(reason, store.getState().pendingActions);
+    return runTransition(() => sessionEnd.then(wipe.erasePhoneData));
+  }
+
   async function loadConnection() {
-    const [stored, isOnline] = await Promise.all([
-      readStoredConnection(adapters),
-      adapters.network.getIsOnline(),
-    ]);
-    const { phase, connection, deviceId } = stored;
+    const { phase, connection, deviceId, records, isQueueCorrupt } =
+      await readStoredConnection(adapters);
     if (session && phase === 'unreadable') {
       return;
     }
     await endSession();
-    if (!deviceId) {
-      store.setState({ ...createSessionState(), phase, isOnline });
-      if (phase === 'unpaired') {
-        await eraseStoredConnection(adapters);
-      }
+    // The user chose to pair again during the read.
+    if (store.getState().phase === 'unpaired') {
       return;
     }
-    const records = restoreRecords(stored.records, store.getState());
-    beginSession({
-      deviceId,
-      isStorageReadable: Boolean(stored.records),
-      state: { ...records, phase, connection, isOnline },
-    });
-    if (stored.isQueueCorrupt) {
+
+    if (deviceId) {
+      const restored = restoreRecords(records, store.getState());
+      const state = { ...restored, phase, connection };
+      beginSession({ deviceId, isStorageReadable: Boolean(records), state });
+    } else if (phase === 'unreadable') {
+      store.setState({ phase });
+    } else if (records) {
+      wipe.resetState('revoked', records.pendingActions ?? []);
+      await wipe.erasePhoneData();
+    } else {
+      wipe.resetState(null, []);
+      await eraseStoredConnection(adapters);
+    }
+    if (isQueueCorrupt) {
       showToast(store, LOST_QUEUE_TOAST);
     }
   }
 
-  /** `reason` is the Welcome notice to show, or null for none. */
-  function wipeConnection(reason) {
-    const sessionEnd = endSession();
-    const { pendingActions, isForeground } = store.getState();
-    const unsentActionCount = pendingActions.length;
-    store.setState({
-      ...createSessionState(),
-      phase: 'unpaired',
-      welcomeNotice: reason && { reason, unsentActionCount },
-    });
+  function waitForTransitions() {
+    return runTransition(() => {});
+  }
+
+  /** Calls that are made during a retry share its result. */
+  async function retryLaunch() {
+    if (store.getState().phase === 'unreadable') {
+      retryPromise ??= runTransition(loadConnection).finally(() => {
+        retryPromise = null;
+      });
+      await retryPromise;
+    }
+  }
+
+  /** Rejects, with nothing stored, when a store cannot be written. */
+  function saveConnection(connection, records) {
     return runTransition(async () => {
-      await sessionEnd;
-      await Promise.allSettled([
-        eraseStoredConnection(adapters),
-        notifications.cancelAll(),
-        notifications.setBadgeCount(0),
-        backgroundTasks.cancelRetry(),
-        pushService.unregister(),
-      ]);
-      // Android's lock screen call counts as foreground but shows no Welcome.
-      const isUnseen = !isForeground || !store.getState().isForeground;
-      if (reason === 'revoked' && isUnseen) {
-        const now = Date.now();
-        await Promise.allSettled([
-          notifications.display(
-            buildDisconnectNotice({ unsentActionCount, now }),
-          ),
-        ]);
-      }
+      await writeStoredConnection(adapters, { connection, records });
+      await ignoreFailure(notifications.cancelAll());
+      const phaseState = {
+        phase: 'paired',
+        pairing: null,
+        welcomeNotice: null,
+      };
+      beginSession({
+        deviceId: connection.deviceId,
+        isStorageReadable: true,
+        state: { ...records, ...phaseState, connection },
+      });
     });
   }
 
+  async function unpair() {
+    if (!session) {
+      return;
+    }
+    const { connection } = store.getState();
+    await endSession();
+    const reason = await createServerApi({ serverClient, connection })
+      .deleteDevice()
+      .then(
+        () => null,
+        error => (error.code === 'unauthorized' ? null : 'unpairedLocally'),
+      );
+    await wipeConnection(reason);
+  }
+
   return {
-    endSession,
     getSession: () => session,
     launch: () => runTransition(loadConnection),
     discardConnection: () => wipeConnection('unpairedLocally'),
-
-    retryLaunch: () =>
-      runTransition(async () => {
-        if (store.getState().phase === 'unreadable') {
-          await loadConnection();
-        }
-      }),
-
-    /** Rejects, with nothing stored, when a store cannot be written. */
-    saveConnection: (connection, records) =>
-      runTransition(async () => {
-        try {
-          await writeStoredConnection(adapters, { connection, records });
-        } catch (error) {
-          await eraseStoredConnection(adapters);
-          throw error;
-        }
-        beginSession({
-          deviceId: connection.deviceId,
-          isStorageReadable: true,
-          state: {
-            ...records,
-            phase: 'paired',
-            connection,
-            pairing: null,
-            welcomeNotice: null,
-          },
-        });
-      }),
-
-    async unpair() {
-      if (!session) {
-        return;
-      }
-      const { connection } = store.getState();
-      await endSession();
-      const reason = await createServerApi({ serverClient, connection })
-        .deleteDevice()
-        .then(
-          () => null,
-          error => (error.code === 'unauthorized' ? null : 'unpairedLocally'),
-        );
-      await wipeConnection(reason);
-    },
-
-    /**
-     * Runs the handler of a system event once the application has launched, and
-     * resolves when all the work that followed from it has ended.
-     */
-    async runInSession(handleEvent) {
-      const currentSession = await runTransition(() => session);
-      if (currentSession) {
-        await handleEvent(currentSession);
-        await currentSession.waitUntilIdle();
-        // The event may have led to a wipe.
-        await runTransition(() => {});
-      }
-    },
+    reportDisconnect: () => runTransition(wipe.reportDisconnect),
+    endSession,
+    retryLaunch,
+    saveConnection,
+    unpair,
+    waitForTransitions,
   };
 }

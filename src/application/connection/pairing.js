@@ -1,4 +1,5 @@
 import { isLocalNetworkUrl } from '../../domain/pairingInput';
+import { ignoreFailure } from '../ignoreFailure';
 import { fetchPushToken } from '../push/pushRegistration';
 import { API_VERSION, createServerApi } from '../serverApi';
 
@@ -37,27 +38,28 @@ export function createPairing({ store, adapters, lifecycle }) {
     }
   }
 
-  async function saveConnection(connection, pushRegistration) {
+  async function completePairing(connection, pushRegistration) {
     try {
       await lifecycle.saveConnection(connection, { pushRegistration });
       return null;
     } catch {
       // The server would otherwise page a device that can never answer.
       const api = createServerApi({ serverClient, connection });
-      await Promise.allSettled([api.deleteDevice()]);
+      await ignoreFailure(api.deleteDevice());
       return 'storage';
     }
   }
 
-  /** Returns false when `attempt` was cancelled. */
+  function isCancelled(attempt) {
+    return attempt !== currentAttempt;
+  }
+
   function publishStep(attempt, step, errorCode = null) {
     attempt.step = step;
-    const isCurrent = attempt === currentAttempt;
-    if (isCurrent) {
+    if (!isCancelled(attempt)) {
       const { serverUrl } = attempt;
       store.setState({ pairing: { serverUrl, step, errorCode } });
     }
-    return isCurrent;
   }
 
   /** Resolves with an error code, or with null when paired or cancelled. */
@@ -71,18 +73,20 @@ export function createPairing({ store, adapters, lifecycle }) {
       return 'appOutdated';
     }
 
-    if (!publishStep(attempt, 'notifications')) {
+    if (isCancelled(attempt)) {
       return null;
     }
+    publishStep(attempt, 'notifications');
     const permission = await pushService.requestPermission();
     const { pushToken, errorCode } = await fetchPushToken(
       pushService,
       vapidPublicKey,
     );
 
-    if (!publishStep(attempt, 'device')) {
+    if (isCancelled(attempt)) {
       return null;
     }
+    publishStep(attempt, 'device');
     const reply = await api.pairDevice({
       token,
       pushToken,
@@ -90,7 +94,7 @@ export function createPairing({ store, adapters, lifecycle }) {
       deviceName: await device.getDeviceName(),
     });
     const pairedAt = Date.now();
-    return saveConnection(
+    return completePairing(
       { ...reply, serverUrl, vapidPublicKey, pairedAt },
       {
         pushToken,
@@ -118,7 +122,7 @@ export function createPairing({ store, adapters, lifecycle }) {
     );
     if (errorCode) {
       if (attempt.step === 'device') {
-        await Promise.allSettled([pushService.unregister()]);
+        await ignoreFailure(pushService.unregister());
       }
       publishStep(attempt, attempt.step, errorCode);
     }

@@ -3,14 +3,14 @@ import { createActionSender } from '../actions/actionSender';
 import { startBackgroundRetry } from '../actions/backgroundRetry';
 import { createAssistant } from '../assistant';
 import { startIncomingCall } from '../push/incomingCall';
-import { createResponseHandler } from '../push/notificationResponses';
+import { createNotificationResponseHandler } from '../push/notificationResponses';
 import { startNotificationTray } from '../push/notificationTray';
 import { createPushHandler } from '../push/pushHandler';
 import { createPushRegistration } from '../push/pushRegistration';
 import { createReadiness } from '../push/readiness';
 import { startRinging } from '../push/ringing';
 import { createTestPush } from '../push/testPush';
-import { selectCanSend } from '../selectors';
+import { selectIsSendPossible } from '../selectors';
 import { createServerApi } from '../serverApi';
 import { startPersistence } from '../storage/persistence';
 import { createAlertIngestion } from '../sync/alertIngestion';
@@ -73,7 +73,7 @@ export function startSession({
     sync.refresh();
   }
 
-  startNotificationTray({ ...context, applyRing });
+  const updateTray = startNotificationTray({ ...context, applyRing });
   startRealtime({ ...context, scheduleFetch, onReconnect: synchronize });
 
   scope.watchState(
@@ -88,41 +88,44 @@ export function startSession({
     },
   );
 
-  let wasOffline = false;
-  scope.watchState(selectCanSend, canSend => {
-    if (canSend && wasOffline) {
+  let hasBeenOffline = false;
+  scope.watchState(selectIsSendPossible, isSendPossible => {
+    if (!isSendPossible) {
+      hasBeenOffline = true;
+    } else if (hasBeenOffline) {
       synchronize();
     } else {
       sender.sendAllNow();
     }
-    wasOffline = !canSend;
   });
 
   return {
-    commands: {
-      ...sync,
-      ...closedAlerts,
-      ...queue,
-      ...incomingCall,
-      ...readiness,
-      ...testPush,
-      ...createAssistant(context),
-      setRingEnabled: registration.setRingEnabled,
-    },
-    handlePush: pushHandler.handlePush,
-    handleResponse: createResponseHandler({
+    sync,
+    closedAlerts,
+    queue,
+    incomingCall,
+    pushHandler,
+    registration,
+    readiness,
+    testPush,
+    assistant: createAssistant(context),
+    handleNotificationResponse: createNotificationResponseHandler({
       ...context,
       incomingCall,
       pushHandler,
+      queue,
     }),
-    handleTokenChange: registration.handleTokenChange,
     handleBackgroundRetry: startBackgroundRetry({ ...context, sendUnsentWork }),
     waitUntilIdle: scope.waitUntilIdle,
 
-    /** Resolves once no storage write of this session is in flight. */
+    /** Resolves once no write or notification post of this session is in flight. */
     end() {
       scope.end();
-      return persistence.saveChanges();
+      return Promise.all([
+        persistence.saveChanges(),
+        applyRing(),
+        updateTray(),
+      ]);
     },
   };
 }

@@ -1,22 +1,26 @@
+import { isMoreSevere } from '../../domain/alert';
 import {
   createRingSuppression,
-  isCallExpired,
-  RING_TIMEOUT_MS,
+  getRemainingRingMs,
+  removeFromIncomingCall,
 } from '../../domain/incomingCall';
 
 /** Ends the incoming call on its timeout or on the user's action. */
 export function startIncomingCall({ scope, queue }) {
   let cancelTimeout = null;
 
+  function endCall() {
+    scope.setState({ incomingCall: null });
+  }
+
   function scheduleTimeout() {
     const { incomingCall } = scope.getState();
-    const now = Date.now();
+    const remainingMs = getRemainingRingMs(incomingCall, Date.now());
     cancelTimeout?.();
-    if (incomingCall && isCallExpired(incomingCall, now)) {
-      scope.setState({ incomingCall: null });
+    if (remainingMs > 0) {
+      cancelTimeout = scope.setTrackedTimer(endCall, remainingMs);
     } else if (incomingCall) {
-      const remainingMs = incomingCall.ringStartedAt + RING_TIMEOUT_MS - now;
-      cancelTimeout = scope.setTrackedTimer(scheduleTimeout, remainingMs);
+      endCall();
     }
   }
 
@@ -31,7 +35,7 @@ export function startIncomingCall({ scope, queue }) {
     scheduleTimeout();
   }
 
-  function silenceIncomingCall() {
+  function silenceCall() {
     const { incomingCall, isForeground } = scope.getState();
     if (incomingCall) {
       const options = { isForeground, now: Date.now() };
@@ -42,22 +46,40 @@ export function startIncomingCall({ scope, queue }) {
     }
   }
 
-  function acknowledgeIncomingCall(alertId) {
+  /**
+   * A notification shows one alert, so a press on it leaves the call ringing for
+   * any more severe alert, which the user has not seen.
+   */
+  function silenceFromNotification(alertId) {
+    const { incomingCall, notifiedAlerts } = scope.getState();
+    const seenAlert = notifiedAlerts.find(entry => entry.alertId === alertId);
+    const remainingCall = removeFromIncomingCall(
+      incomingCall,
+      alert => !seenAlert || !isMoreSevere(alert, seenAlert),
+    );
+    if (remainingCall) {
+      scope.setState({ incomingCall: remainingCall });
+    } else {
+      silenceCall();
+    }
+  }
+
+  function acknowledgeAlert(alertId) {
     const callAlerts = scope.getState().incomingCall?.alerts ?? [];
     if (callAlerts.some(alert => alert.alertId !== alertId)) {
       scope.setState({ navigationRequest: { screen: 'openAlerts' } });
     }
-    silenceIncomingCall();
-    queue.acknowledge(alertId);
+    silenceCall();
+    queue.acknowledgeAlerts([alertId]);
   }
 
-  function openIncomingCall(alertId) {
+  function openAlert(alertId) {
     scope.setState({ navigationRequest: { screen: 'alertDetail', alertId } });
-    silenceIncomingCall();
+    silenceCall();
   }
 
   scope.watchState(state => state.incomingCall?.ringStartedAt, scheduleTimeout);
   scope.watchState(state => state.isForeground, handleForegroundChange);
 
-  return { acknowledgeIncomingCall, openIncomingCall, silenceIncomingCall };
+  return { acknowledgeAlert, openAlert, silenceCall, silenceFromNotification };
 }

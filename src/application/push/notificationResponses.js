@@ -1,34 +1,36 @@
+import { appendRecentItems } from '../../domain/recentEntries';
+
 const MAX_RECENT_RESPONSE_COUNT = 50;
 
 /** Returns the handler for taps and actions on notifications. */
-export function createResponseHandler({
+export function createNotificationResponseHandler({
   scope,
   adapters,
-  persistence,
   incomingCall,
   pushHandler,
+  queue,
 }) {
-  /** The system reports one press again when it recreates the activity. */
-  function acceptResponse(responseId) {
-    const { recentResponseIds } = scope.getState();
-    if (recentResponseIds.includes(responseId)) {
-      return false;
-    }
-    const responseIds = [...recentResponseIds, responseId];
-    scope.setState({
-      recentResponseIds: responseIds.slice(-MAX_RECENT_RESPONSE_COUNT),
-    });
-    return true;
-  }
-
-  return async function handleResponse({ responseId, action, alertId, push }) {
-    if (!acceptResponse(responseId)) {
+  // Nothing is awaited before the action is queued: the same write must store
+  // the action and the id that marks its press as handled.
+  return async function handleNotificationResponse(response) {
+    const { responseId, action, alertId, push } = response;
+    const { notificationResponseIds } = scope.getState();
+    // The system reports one press again when it recreates the activity.
+    if (notificationResponseIds.includes(responseId)) {
       return;
     }
-    incomingCall.silenceIncomingCall();
+    scope.setState({
+      notificationResponseIds: appendRecentItems(
+        notificationResponseIds,
+        [responseId],
+        MAX_RECENT_RESPONSE_COUNT,
+      ),
+    });
     if (push) {
       pushHandler.importPresentedPush(push);
     }
+    incomingCall.silenceFromNotification(alertId);
+
     if (action === 'open') {
       scope.setState({
         navigationRequest: alertId
@@ -36,11 +38,9 @@ export function createResponseHandler({
           : { screen: 'openAlerts' },
       });
     } else if (action === 'acknowledge' && alertId) {
+      queue.acknowledgeAlerts([alertId]);
       // A suspended process misses network changes.
       scope.setState({ isOnline: await adapters.network.getIsOnline() });
-      // The cache has the title that a report on this action needs.
-      await persistence.waitForCache();
-      incomingCall.acknowledgeIncomingCall(alertId);
     }
   };
 }

@@ -1,6 +1,7 @@
 import { removeEntries } from '../../domain/recentEntries';
 import { isWithinWindow } from '../../domain/timeWindow';
 import { planTray } from '../../domain/trayPlan';
+import { ignoreFailure } from '../ignoreFailure';
 import { selectOpenAlerts } from '../selectors';
 
 // Android discards updates beyond about five a second.
@@ -20,7 +21,7 @@ export function startNotificationTray({ scope, adapters, applyRing }) {
       id => !plannedIds.has(id),
     );
     for (const id of staleIds) {
-      await Promise.allSettled([notifications.cancel(id)]);
+      await ignoreFailure(notifications.cancel(id));
     }
     if (staleIds.length > 0) {
       scope.setState(({ postedRevisions }) => ({
@@ -48,9 +49,9 @@ export function startNotificationTray({ scope, adapters, applyRing }) {
     lastPostedAt = now;
     const { revision, ...notification } = planned;
     // Without permission the post rejects; the readiness banner reports that.
-    await Promise.allSettled([
+    await ignoreFailure(
       notifications.display({ ...notification, postedAt: now }),
-    ]);
+    );
     scope.setState(({ postedRevisions }) => ({
       postedRevisions: new Map(postedRevisions).set(planned.id, revision),
     }));
@@ -64,7 +65,7 @@ export function startNotificationTray({ scope, adapters, applyRing }) {
     const isKnown = scope.isActive() && state.isCacheLoaded;
     if (isKnown && triggeredCount !== badgeCount) {
       badgeCount = triggeredCount;
-      await Promise.allSettled([notifications.setBadgeCount(triggeredCount)]);
+      await ignoreFailure(notifications.setBadgeCount(triggeredCount));
     }
   }
 
@@ -77,4 +78,6 @@ export function startNotificationTray({ scope, adapters, applyRing }) {
   });
 
   scope.watchState(state => state, updateTray);
+
+  return updateTray;
 }

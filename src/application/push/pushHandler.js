@@ -2,6 +2,7 @@ import { isHandledSince, mergeAlert } from '../../domain/alertMerge';
 import { addToBurst } from '../../domain/burst';
 import { getSoundSource } from '../../domain/incomingCall';
 import { completePushAlert, parsePush } from '../../domain/pushParsing';
+import { appendRecentItems } from '../../domain/recentEntries';
 
 const MAX_RECENT_PUSH_COUNT = 1000;
 
@@ -17,18 +18,22 @@ export function createPushHandler({
 }) {
   const { platform } = adapters.device;
 
-  /** Returns false for a repeated push and for one that names another device. */
-  function acceptPush(push) {
-    const { recentPushIds } = scope.getState();
-    const isForOtherDevice = (push.deviceId ?? deviceId) !== deviceId;
-    if (isForOtherDevice || recentPushIds.includes(push.pushId)) {
-      return false;
-    }
-    if (push.pushId !== null) {
-      const pushIds = [...recentPushIds, push.pushId];
-      scope.setState({ recentPushIds: pushIds.slice(-MAX_RECENT_PUSH_COUNT) });
-    }
-    return true;
+  /** A push that lacks either id is not assumed to be foreign or repeated. */
+  function isNewPushForDevice(push) {
+    return (
+      (push.deviceId === null || push.deviceId === deviceId) &&
+      !scope.getState().recentPushIds.includes(push.pushId)
+    );
+  }
+
+  function recordPushId(pushId) {
+    scope.setState(({ recentPushIds }) => ({
+      recentPushIds: appendRecentItems(
+        recentPushIds,
+        [pushId],
+        MAX_RECENT_PUSH_COUNT,
+      ),
+    }));
   }
 
   function applyAlertPush(push, isPresentedBySystem) {
@@ -58,8 +63,11 @@ export function createPushHandler({
 
   function applyPayload(payload, { isPresentedBySystem }) {
     const push = parsePush(payload);
-    if (!push || !acceptPush(push)) {
+    if (!push || !isNewPushForDevice(push)) {
       return;
+    }
+    if (push.pushId !== null) {
+      recordPushId(push.pushId);
     }
     if (push.type === 'test') {
       testPush.handleTestPush({ isPresentedBySystem });

@@ -21,11 +21,12 @@ export function createPushRegistration({ scope, adapters, api }) {
 
   /** After a failure, the next foreground or reconnect sends it again. */
   const sendRegistration = scope.createSerialTask(async () => {
-    const { pushRegistration, ringEnabled } = scope.getState();
+    const { phase, pushRegistration, ringEnabled } = scope.getState();
     const { pushToken, permission } = pushRegistration;
     const { platform } = device;
     const body = { pushToken, platform, permission, ringEnabled };
-    if (isEqual(body, sentBody)) {
+    // Without readable records, `body` would erase the server's push token.
+    if (phase === 'unreadable' || isEqual(body, sentBody)) {
       return;
     }
     try {
@@ -63,8 +64,9 @@ export function createPushRegistration({ scope, adapters, api }) {
       return sendRegistration();
     },
 
-    handleTokenChange(pushToken) {
-      updateRegistration({ pushToken, errorCode: null });
+    setPushToken(pushToken) {
+      const errorCode = pushToken === null ? 'unregistered' : null;
+      updateRegistration({ pushToken, errorCode });
       return sendRegistration();
     },
   };

@@ -17,10 +17,11 @@ export function createReadiness({ scope, adapters, registration }) {
   async function fixReadinessProblem(checkId) {
     const state = scope.getState();
     const check = selectReadinessChecks(state).find(({ id }) => id === checkId);
-    const canPrompt = state.pushRegistration.permission === 'undetermined';
+    const isPromptPossible =
+      state.pushRegistration.permission === 'undetermined';
     if (checkId === 'ringtone') {
       await registration.setRingEnabled(true);
-    } else if (checkId === 'permission' && canPrompt) {
+    } else if (checkId === 'permission' && isPromptPossible) {
       await pushService.requestPermission();
       await refreshReadiness();
     } else if (check?.problem?.settingsScreen) {

@@ -1,4 +1,5 @@
 import { planRing } from '../../domain/ringPlan';
+import { ignoreFailure } from '../ignoreFailure';
 
 // The length of ringtone.wav. iOS plays a notification's sound only once.
 const IOS_SOUND_DURATION_MS = 28_000;
@@ -9,17 +10,20 @@ const IOS_SOUND_DURATION_MS = 28_000;
  */
 export function startRinging({ scope, adapters }) {
   const { device, notifications, ringer } = adapters;
-  const restoredRing = planRing(scope.getState());
   // A notification keeps ringing after the process that posted it has died.
-  let activeRing = restoredRing?.notification ? restoredRing : null;
-  let cancelHandover = null;
+  let activeRingId = scope.getState().postedRingId;
+  let cancelRingerTimer = null;
 
-  function switchToRinger() {
-    const { incomingCall, isForeground } = scope.getState();
-    if (incomingCall?.soundSource === 'notification' && isForeground) {
-      scope.setState({
-        incomingCall: { ...incomingCall, soundSource: 'ringer' },
-      });
+  function replaceSoundSource(currentSource, soundSource) {
+    const { incomingCall } = scope.getState();
+    if (incomingCall?.soundSource === currentSource) {
+      scope.setState({ incomingCall: { ...incomingCall, soundSource } });
+    }
+  }
+
+  function continueInApp() {
+    if (scope.getState().isForeground) {
+      replaceSoundSource('notification', 'ringer');
     }
   }
 
@@ -28,11 +32,14 @@ export function startRinging({ scope, adapters }) {
       const timeoutMs = Math.max(endsAt - Date.now(), 1);
       await notifications.display({ ...notification, id, timeoutMs });
     } catch {
-      switchToRinger();
+      // With 'none', the alert's own notification makes the sound.
+      const { isForeground } = scope.getState();
+      replaceSoundSource('notification', isForeground ? 'ringer' : 'none');
       return;
     }
+    scope.setState({ postedRingId: id });
     if (device.platform === 'ios') {
-      cancelHandover = scope.setTimer(switchToRinger, IOS_SOUND_DURATION_MS);
+      cancelRingerTimer = scope.setTimer(continueInApp, IOS_SOUND_DURATION_MS);
     }
   }
 
@@ -47,25 +54,27 @@ export function startRinging({ scope, adapters }) {
     }
   }
 
-  async function stopRing({ id, notification }) {
-    cancelHandover?.();
-    if (notification) {
-      await Promise.allSettled([notifications.cancel(id)]);
+  async function stopRing() {
+    const { postedRingId } = scope.getState();
+    cancelRingerTimer?.();
+    if (postedRingId) {
+      await ignoreFailure(notifications.cancel(postedRingId));
+      scope.setState({ postedRingId: null });
     } else {
       ringer.stop();
     }
   }
 
   const applyRing = scope.createSerialTask(async () => {
-    const previousRing = activeRing;
     const ring = planRing(scope.getState());
-    if (ring?.id === previousRing?.id) {
+    const ringId = ring?.id ?? null;
+    if (ringId === activeRingId) {
       return;
     }
-    activeRing = ring;
-    if (previousRing) {
-      await stopRing(previousRing);
+    if (activeRingId) {
+      await stopRing();
     }
+    activeRingId = ringId;
     if (ring && scope.isActive()) {
       await (ring.notification
         ? postRingNotification(ring)
@@ -73,6 +82,15 @@ export function startRinging({ scope, adapters }) {
     }
   });
 
+  // Both platforms mute the in-app ringer in the background.
+  scope.watchState(
+    state => state.isForeground,
+    isForeground => {
+      if (!isForeground) {
+        replaceSoundSource('ringer', 'notification');
+      }
+    },
+  );
   scope.watchState(state => planRing(state)?.id, applyRing);
   scope.addCleanup(() => ringer.stop());
 

@@ -83,7 +83,7 @@ export function diffCache(cache, savedCache) {
 
   diffMap('alertsById', ALERT_PREFIX, encodeAlert);
   diffMap('timelines', TIMELINE_PREFIX, encodeTimeline);
-  // Written last, so that `lastSyncAt` never vouches for an interrupted write.
+  // Written last, so that an interrupted write does not advance `lastSyncAt`.
   const metadataText = encodeMetadata(cache.metadata);
   if (metadataText !== encodeMetadata(savedCache.metadata)) {
     changes.entries.push([METADATA_KEY, metadataText]);

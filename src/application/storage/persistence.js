@@ -15,8 +15,8 @@ export function startPersistence({
   ingestion,
   isStorageReadable,
 }) {
-  // The queue may hold actions taken while the storage was unreadable.
-  let savedState = { ...scope.getState(), pendingActions: null };
+  // The first save writes every record: the state may hold more than was read.
+  let savedState = {};
   let savedCache = EMPTY_CACHE;
 
   async function writeBatches({ entries, removedKeys }) {
@@ -32,17 +32,15 @@ export function startPersistence({
     }
   }
 
+  /** Records go first, so that a cache too large to write never costs the queue. */
   async function writeChanges() {
     const state = scope.getState();
-    const cache = state.isCacheLoaded ? selectCache(state) : savedCache;
-    const { entries, removedKeys } = diffCache(cache, savedCache);
-    // Records go last: an action leaves the queue after its reply is cached.
-    await writeBatches({
-      entries: [...entries, ...encodeChangedRecords(state, savedState)],
-      removedKeys,
-    });
+    const entries = encodeChangedRecords(state, savedState);
+    await writeBatches({ entries, removedKeys: [] });
     savedState = state;
     if (state.isCacheLoaded) {
+      const cache = selectCache(state);
+      await writeBatches(diffCache(cache, savedCache));
       savedCache = cache;
     }
   }

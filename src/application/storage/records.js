@@ -1,21 +1,23 @@
 import { parseJson } from '../../domain/fieldParsing';
+import { createSessionState } from '../state';
 
 // Records are the small values that a cold start reads before it rings.
 
 const FORMAT_VERSION = 1;
 const TAG_KEY = 'tag';
-const MAP_FIELDS = ['noteDrafts', 'postedRevisions'];
 const FIELDS = [
   'pendingActions',
   'failedActions',
   'ringEnabled',
   'pushRegistration',
   'recentPushIds',
-  'recentResponseIds',
+  'notificationResponseIds',
   'burstStartedAt',
   'notifiedAlerts',
   'incomingCall',
-  ...MAP_FIELDS,
+  'postedRingId',
+  'postedRevisions',
+  'noteDrafts',
 ];
 
 function getRecordKey(field) {
@@ -26,8 +28,8 @@ function getRecordKey(field) {
 export function encodeChangedRecords(state, savedState) {
   return FIELDS.filter(field => state[field] !== savedState[field]).map(
     field => {
-      const isMap = MAP_FIELDS.includes(field);
-      const json = isMap ? [...state[field]] : state[field];
+      const value = state[field];
+      const json = value instanceof Map ? [...value] : value;
       return [getRecordKey(field), JSON.stringify(json)];
     },
   );
@@ -42,35 +44,58 @@ export function writeTag(storage, { serverUrl, deviceId }, records) {
   });
 }
 
+/** Returns undefined when `text` is missing or corrupt. */
+function decodeRecord(text, initialValue) {
+  const json = parseJson(text ?? '');
+  const isMap = initialValue instanceof Map;
+  if (Array.isArray(json) !== (isMap || Array.isArray(initialValue))) {
+    return undefined;
+  }
+  return isMap ? new Map(json) : json;
+}
+
 /** A corrupt record is omitted, so that it does not cost the others. */
 export async function readRecords(storage) {
   const texts = await storage.getMany([TAG_KEY, ...FIELDS.map(getRecordKey)]);
-  const records = {};
-  for (const field of FIELDS) {
-    const json = parseJson(texts[getRecordKey(field)] ?? '');
-    if (json !== undefined) {
-      records[field] = MAP_FIELDS.includes(field) ? new Map(json) : json;
-    }
+  const tag = JSON.parse(texts[TAG_KEY] ?? 'null');
+  if (tag && tag.formatVersion !== FORMAT_VERSION) {
+    throw new Error(`Unsupported record formatVersion ${tag.formatVersion}`);
   }
+  const initialState = createSessionState();
+  const entries = FIELDS.map(field => [
+    field,
+    decodeRecord(texts[getRecordKey(field)], initialState[field]),
+  ]);
+  const records = Object.fromEntries(
+    entries.filter(([, value]) => value !== undefined),
+  );
   const hasQueue = Boolean(texts[getRecordKey('pendingActions')]);
-  return {
-    tag: JSON.parse(texts[TAG_KEY] ?? 'null'),
-    records,
-    isQueueCorrupt: hasQueue && !records.pendingActions,
-  };
+  return { tag, records, isQueueCorrupt: hasQueue && !records.pendingActions };
 }
 
 /**
- * Combines stored `records` with what `state` gained while the storage or the
- * keychain was unreadable: queued actions and a call that is ringing.
+ * Combines stored `records` with the actions, notifications and call that
+ * `state` gained while the storage or the keychain was unreadable.
  */
-export function restoreRecords(records = {}, state) {
-  const actions = [...(records.pendingActions ?? []), ...state.pendingActions];
-  const actionsById = new Map(actions.map(action => [action.id, action]));
+export function restoreRecords(records, state) {
+  const stored = { ...createSessionState(), ...records };
+
+  function mergeLists(field, idField) {
+    const items = [...stored[field], ...state[field]];
+    return [...new Map(items.map(item => [item[idField], item])).values()];
+  }
+
   return {
     ...records,
-    pendingActions: [...actionsById.values()],
-    incomingCall: state.incomingCall ?? records.incomingCall ?? null,
+    pendingActions: mergeLists('pendingActions', 'id'),
+    failedActions: mergeLists('failedActions', 'id'),
+    notifiedAlerts: mergeLists('notifiedAlerts', 'alertId'),
+    postedRevisions: new Map([
+      ...stored.postedRevisions,
+      ...state.postedRevisions,
+    ]),
+    incomingCall: state.incomingCall ?? stored.incomingCall,
+    postedRingId: state.postedRingId ?? stored.postedRingId,
     navigationRequest: state.navigationRequest,
   };
 }

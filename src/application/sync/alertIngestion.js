@@ -26,9 +26,8 @@ export function createAlertIngestion(scope) {
   }
 
   function isRemovedAfter(checkpoint, alert) {
-    return (
-      isOpenAlert(alert) && removalLog.get(alert.id) > checkpoint.removalCount
-    );
+    const removalNumber = removalLog.get(alert.id) ?? 0;
+    return isOpenAlert(alert) && removalNumber > checkpoint.removalCount;
   }
 
   function logRemovals(alertIds) {
@@ -40,7 +39,12 @@ export function createAlertIngestion(scope) {
     );
   }
 
-  function commitAlerts({ alerts = [], removedIds = [], details = [], state }) {
+  function commitAlerts({
+    alerts = [],
+    removedIds = [],
+    details = [],
+    stateChanges,
+  }) {
     const current = scope.getState();
     const alertsById = mergeAlerts(current.alertsById, alerts, removedIds);
     if (removedIds.length > 0) {
@@ -49,13 +53,15 @@ export function createAlertIngestion(scope) {
     const affectedIds = new Set([...alerts.map(({ id }) => id), ...removedIds]);
     const isHandled = ({ alertId, updatedAt }) =>
       affectedIds.has(alertId) &&
+      // The cache cannot show that a push without `updatedAt` is late.
+      (updatedAt > 0 || current.isCacheLoaded) &&
       (!alertsById.has(alertId) ||
         isHandledSince(alertsById.get(alertId), updatedAt));
     scope.setState({
       alertsById,
       timelines: mergeTimelines({ ...current, alertsById }, details),
       ...removeHandledAlerts(current, isHandled),
-      ...state,
+      ...stateChanges,
     });
   }
 
@@ -72,13 +78,13 @@ export function createAlertIngestion(scope) {
     return entries.map(({ alertId }) => alertId);
   }
 
-  function findUnlistedIds(checkpoint, { alerts, omittedAlertCount }) {
+  function findUnlistedIds(checkpoint, { listedIds, isTruncated }) {
     const { alertsById, visibleAlertId } = scope.getState();
     const keptIds = new Set([
-      ...alerts.map(({ id }) => id),
+      ...listedIds,
       // The fetch of the visible detail reports what became of that alert.
       visibleAlertId,
-      ...(omittedAlertCount > 0 ? getNotifiedIds() : []),
+      ...(isTruncated ? getNotifiedIds() : []),
     ]);
     return [...alertsById.values()]
       .filter(alert => isOpenAlert(alert) && !keptIds.has(alert.id))
@@ -86,14 +92,14 @@ export function createAlertIngestion(scope) {
       .map(({ id }) => id);
   }
 
-  // Each `state` parameter holds further changes to commit in the same update.
+  // `stateChanges` are committed in the same update as the alerts.
   return {
     createCheckpoint,
 
     storeCache({ alertsById, timelines, metadata }) {
       commitAlerts({
         alerts: [...alertsById.values()],
-        state: { ...metadata, timelines, isCacheLoaded: true },
+        stateChanges: { ...metadata, timelines, isCacheLoaded: true },
       });
       commitAlerts({ removedIds: findExpiredIds() });
     },
@@ -102,7 +108,7 @@ export function createAlertIngestion(scope) {
       commitAlerts({ alerts: [alert] });
     },
 
-    storeOpenList(checkpoint, reply, state) {
+    storeOpenList(checkpoint, reply, stateChanges) {
       commitAlerts({
         alerts: reply.alerts.filter(
           alert => !isRemovedAfter(checkpoint, alert),
@@ -111,16 +117,16 @@ export function createAlertIngestion(scope) {
           ...findUnlistedIds(checkpoint, reply),
           ...findExpiredIds(),
         ],
-        state,
+        stateChanges,
       });
     },
 
-    storeClosedPage({ alerts }, state) {
-      commitAlerts({ alerts, state });
+    storeClosedPage({ alerts }, stateChanges) {
+      commitAlerts({ alerts, stateChanges });
     },
 
     /** `replies` is a list of `{ checkpoint, alert, events }`. */
-    storeDetails(replies, state) {
+    storeDetails(replies, stateChanges) {
       const details = replies.filter(
         ({ checkpoint, alert }) => !isRemovedAfter(checkpoint, alert),
       );
@@ -130,7 +136,10 @@ export function createAlertIngestion(scope) {
       commitAlerts({
         alerts,
         details,
-        state: { ...state, detailError: isErrorStale ? null : detailError },
+        stateChanges: {
+          ...stateChanges,
+          detailError: isErrorStale ? null : detailError,
+        },
       });
     },
 

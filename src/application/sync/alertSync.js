@@ -16,7 +16,7 @@ export function createAlertSync({
     listRequestCount += 1;
     const requestNumber = listRequestCount;
     const checkpoint = ingestion.createCheckpoint();
-    const wasOnline = scope.getState().isOnline;
+    const isOnlineAtStart = scope.getState().isOnline;
     const reply = await api.listOpenAlerts().catch(() => null);
     if (requestNumber < lastStoredRequestNumber) {
       return;
@@ -32,7 +32,7 @@ export function createAlertSync({
       omittedAlertCount: reply.omittedAlertCount,
       malformedAlertCount: reply.malformedAlertCount,
       // The system reports some VPNs as no network; a reply proves otherwise.
-      ...(!wasOnline && { isOnline: true }),
+      ...(!isOnlineAtStart && { isOnline: true }),
     });
   }
 

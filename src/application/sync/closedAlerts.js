@@ -34,7 +34,7 @@ export function createClosedAlerts({ scope, api, ingestion, persistence }) {
     });
   }
 
-  async function refreshClosedAlerts() {
+  async function loadFirstPage() {
     const since = Date.now() - CLOSED_RETENTION_MS;
     await loadPage({
       query: { since },
@@ -44,7 +44,7 @@ export function createClosedAlerts({ scope, api, ingestion, persistence }) {
     });
   }
 
-  async function loadMoreClosedAlerts() {
+  async function loadNextPage() {
     const { closedList, closedRange } = scope.getState();
     const isLoading = ['loading', 'loadingMore'].includes(closedList.status);
     if (closedList.hasMore && !isLoading) {
@@ -59,21 +59,21 @@ export function createClosedAlerts({ scope, api, ingestion, persistence }) {
 
   async function refreshIfVisible() {
     if (isVisible) {
-      await refreshClosedAlerts();
+      await loadFirstPage();
     }
   }
 
   function watchClosedList() {
     isVisible = true;
-    refreshClosedAlerts();
+    loadFirstPage();
     return () => {
       isVisible = false;
     };
   }
 
   return {
-    refreshClosedAlerts,
-    loadMoreClosedAlerts,
+    loadFirstPage,
+    loadNextPage,
     refreshIfVisible,
     watchClosedList,
   };

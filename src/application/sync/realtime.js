@@ -1,5 +1,5 @@
 import { parseId, parseTime } from '../../domain/fieldParsing';
-import { selectCanSend } from '../selectors';
+import { selectIsSendPossible } from '../selectors';
 
 /** Keeps a socket open while the app is in the foreground and online. */
 export function startRealtime({ scope, adapters, scheduleFetch, onReconnect }) {
@@ -32,7 +32,7 @@ export function startRealtime({ scope, adapters, scheduleFetch, onReconnect }) {
   }
 
   scope.watchState(
-    state => state.isForeground && selectCanSend(state),
+    state => state.isForeground && selectIsSendPossible(state),
     shouldConnect => {
       closeSocket?.();
       scope.setState({ socketStatus: 'connecting' });
