@@ -15,14 +15,19 @@ function formatLastUpdate(lastSyncAt, now) {
   return `Last updated ${formatTimestamp(lastSyncAt, now)}`;
 }
 
-/** Renders nothing while the server is reachable. */
+function selectHasData(state) {
+  return state.lastSyncAt !== null || state.alertsById.size > 0;
+}
+
+/** Marks the shown data as stale. Without data, the screen's error state says it. */
 export function ConnectionBanner({ style }) {
   const appearance = OUTAGE_APPEARANCE[useConnectionStatus()];
+  const hasData = useApplicationState(selectHasData);
   const lastSyncAt = useApplicationState(state => state.lastSyncAt);
   const unsentCount = useApplicationState(state => state.pendingActions.length);
   const lastUpdate = useTimeText(formatLastUpdate, lastSyncAt);
 
-  if (!appearance) {
+  if (!appearance || !hasData) {
     return null;
   }
   return (

@@ -1,11 +1,11 @@
 import { RefreshControl } from 'react-native';
-import { useRefresh } from '../hooks/useRefresh';
+import { useAsyncTask } from '../hooks/useAsyncTask';
 import { useColors } from '../theme/theme';
 
 /** A scroll view's `refreshControl`. Android passes the scroll view in `controlProps`. */
 export function PullToRefresh({ onRefresh, ...controlProps }) {
   const colors = useColors();
-  const { isRefreshing, startRefresh } = useRefresh(onRefresh);
+  const [isRefreshing, startRefresh] = useAsyncTask(onRefresh);
 
   return (
     <RefreshControl

@@ -69,6 +69,24 @@ test('says so when nothing was resolved', async () => {
   expect(screen.getByText('No closed alerts')).toBeOnTheScreen();
 });
 
+test('keeps the empty state during a refresh', async () => {
+  const { server } = await renderClosedAlerts({ alerts: [] });
+  server.deferNextReply('GET /alerts');
+
+  await pullToRefresh();
+
+  expect(screen.getByText('No closed alerts')).toBeOnTheScreen();
+});
+
+test('warns when an empty list cannot be refreshed', async () => {
+  const { server } = await renderClosedAlerts({ alerts: [] });
+  server.stubResponse('GET /alerts', { status: 500 });
+
+  await pullToRefresh();
+
+  expect(screen.getByText('Couldn’t refresh')).toBeOnTheScreen();
+});
+
 test('loads a failed first page on Retry', async () => {
   let restoreRequests;
   const { pressButton } = await renderClosedAlerts({

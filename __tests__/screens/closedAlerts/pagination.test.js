@@ -32,9 +32,14 @@ test('shows progress while the next page loads', async () => {
   expect(screen.getByText('Loading older alerts…')).toBeOnTheScreen();
 });
 
-test('marks the end only after the last page', async () => {
+test('does not mark the end while a page remains', async () => {
   await renderFirstOfTwoPages();
+
   expect(screen.queryByText(END_MESSAGE)).not.toBeOnTheScreen();
+});
+
+test('marks the end after the last page', async () => {
+  await renderFirstOfTwoPages();
 
   await scrollToEnd();
 

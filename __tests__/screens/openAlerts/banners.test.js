@@ -16,6 +16,12 @@ function renderListReply(body) {
   });
 }
 
+function renderFailedFirstLoad() {
+  return renderOpenAlerts({
+    configure: ({ server }) => server.failRequests(/alerts/),
+  });
+}
+
 async function renderFailedAction() {
   const context = await renderOpenAlerts();
   context.server.stubResponse(/acknowledge/, { status: 500 });
@@ -49,6 +55,20 @@ test('says "Reconnecting" when only the socket has dropped', async () => {
   await applyChange(() => server.setSocketAvailable(false));
 
   expect(screen.getByText(/^Reconnecting · Last updated/)).toBeOnTheScreen();
+});
+
+test('leaves a failed first load to the error state', async () => {
+  await renderFailedFirstLoad();
+
+  expect(screen.queryByText('Offline')).toBeNull();
+});
+
+test('says "Offline" above an alert that is known only from its push', async () => {
+  const { sendPush } = await renderFailedFirstLoad();
+
+  await sendPush(buildAlert());
+
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
 
 test('counts unsent actions in the offline banner', async () => {

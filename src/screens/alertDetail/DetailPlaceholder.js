@@ -1,17 +1,13 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Search from 'lucide-react-native/icons/search';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { useRefresh } from '../../hooks/useRefresh';
+import { LoadFailure } from '../../components/LoadFailure';
 import { useUiAdapters } from '../../hooks/useUiAdapters';
 import { radii, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
 
 /** Shown for an alert that the phone does not hold. `errorCode` is null while it loads. */
 export function DetailPlaceholder({ errorCode, onRetry, onBack }) {
-  const { isRefreshing, startRefresh } = useRefresh(onRetry);
-
   if (errorCode === 'notFound') {
     return (
       <EmptyState
@@ -27,20 +23,7 @@ export function DetailPlaceholder({ errorCode, onRetry, onBack }) {
     );
   }
   if (errorCode === 'failed') {
-    return (
-      <EmptyState
-        icon={CloudOff}
-        tone="danger"
-        title="Couldn’t load this alert"
-        message="Check that this phone is online and that your server is running."
-        action={{
-          label: 'Retry',
-          icon: RotateCw,
-          isBusy: isRefreshing,
-          onPress: startRefresh,
-        }}
-      />
-    );
+    return <LoadFailure title="Couldn’t load this alert" onRetry={onRetry} />;
   }
   return <DetailSkeleton />;
 }

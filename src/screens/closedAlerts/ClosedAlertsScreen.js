@@ -18,7 +18,8 @@ export function ClosedAlertsScreen() {
   const alerts = useClosedAlerts();
   const status = useApplicationState(state => state.closedList.status);
   const isOffline = useConnectionStatus() === 'offline';
-  const isStale = status === 'failed' && alerts.length > 0;
+  const hasLoaded = useApplicationState(state => state.closedRange !== null);
+  const isStale = status === 'failed' && (hasLoaded || alerts.length > 0);
 
   useFocusEffect(watchClosedList);
 

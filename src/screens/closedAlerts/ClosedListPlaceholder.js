@@ -1,43 +1,32 @@
 import Archive from 'lucide-react-native/icons/archive';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { EmptyState } from '../../components/EmptyState';
+import { LoadFailure } from '../../components/LoadFailure';
 import { SkeletonRows } from '../../components/SkeletonRows';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   useApplication,
   useApplicationState,
 } from '../../hooks/useApplication';
 
-const FAILURE_TITLE = 'Couldn’t load closed alerts';
-
-/** Fills a list with no rows. Only a successful load may call the list empty. */
+/** Fills a list with no rows. Only a list that has loaded may claim to be empty. */
 export function ClosedListPlaceholder() {
   const { refreshClosedAlerts } = useApplication();
   const status = useApplicationState(state => state.closedList.status);
-  useAnnouncement(status === 'failed' ? FAILURE_TITLE : null);
+  const hasLoaded = useApplicationState(state => state.closedRange !== null);
 
-  if (status === 'failed') {
-    return (
-      <EmptyState
-        icon={CloudOff}
-        tone="warning"
-        title={FAILURE_TITLE}
-        message="Check your connection to the server, then retry."
-        action={{
-          label: 'Retry',
-          icon: RotateCw,
-          onPress: () => refreshClosedAlerts(),
-        }}
-      />
-    );
-  }
-  if (status === 'ready') {
+  if (hasLoaded) {
     return (
       <EmptyState
         icon={Archive}
         title="No closed alerts"
         message="Resolved alerts stay here for 7 days."
+      />
+    );
+  }
+  if (status === 'failed') {
+    return (
+      <LoadFailure
+        title="Couldn’t load closed alerts"
+        onRetry={refreshClosedAlerts}
       />
     );
   }

@@ -1,15 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Search from 'lucide-react-native/icons/search';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { LoadFailure } from '../../components/LoadFailure';
 import { SkeletonRows } from '../../components/SkeletonRows';
 import {
   useApplication,
   useApplicationState,
 } from '../../hooks/useApplication';
-import { useRefresh } from '../../hooks/useRefresh';
 
 function selectLoadStatus(state) {
   if (!state.isCacheLoaded) {
@@ -23,11 +21,11 @@ function selectLoadStatus(state) {
 
 /** Says why the list has no rows. Only a list that loaded in full may claim to be empty. */
 export function ListPlaceholder({ filter, hasAlerts }) {
+  const { refresh } = useApplication();
   const loadStatus = useApplicationState(selectLoadStatus);
   const hasMalformedAlerts = useApplicationState(
     state => state.malformedAlertCount > 0,
   );
-  const { isRefreshing, startRefresh } = useRefresh(useApplication().refresh);
 
   if (hasAlerts) {
     const hasQuery = Boolean(filter.query?.trim());
@@ -53,20 +51,7 @@ export function ListPlaceholder({ filter, hasAlerts }) {
     return <SkeletonRows />;
   }
   if (loadStatus === 'failed') {
-    return (
-      <EmptyState
-        icon={CloudOff}
-        tone="danger"
-        title="Couldn’t load alerts"
-        message="Check that this phone is online and that your server is running."
-        action={{
-          label: 'Retry',
-          icon: RotateCw,
-          isBusy: isRefreshing,
-          onPress: startRefresh,
-        }}
-      />
-    );
+    return <LoadFailure title="Couldn’t load alerts" onRetry={refresh} />;
   }
   if (hasMalformedAlerts) {
     return null;

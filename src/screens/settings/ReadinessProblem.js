@@ -2,14 +2,14 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { TextButton } from '../../components/TextButton';
 import { useApplication } from '../../hooks/useApplication';
-import { useRefresh } from '../../hooks/useRefresh';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
 import { MIN_TARGET_SIZE, spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
 
 export function ReadinessProblem({ check }) {
   const colors = useColors();
   const { fixReadinessProblem } = useApplication();
-  const { isRefreshing: isFixing, startRefresh: startFix } = useRefresh(() =>
+  const [isFixing, startFix] = useAsyncTask(() =>
     fixReadinessProblem(check.id),
   );
   const { title, advice, fixLabel } = check.problem;

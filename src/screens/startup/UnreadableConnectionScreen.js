@@ -8,22 +8,22 @@ import { EmptyState } from '../../components/EmptyState';
 import { ConfirmationSheet } from '../../components/sheet/ConfirmationSheet';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useApplication } from '../../hooks/useApplication';
-import { useRefresh } from '../../hooks/useRefresh';
+import { useAsyncTask } from '../../hooks/useAsyncTask';
 
 export function UnreadableConnectionScreen() {
   const insets = useSafeAreaInsets();
   const { retryLaunch, discardConnection } = useApplication();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { isRefreshing, startRefresh } = useRefresh(retryLaunch);
+  const [isRetrying, startRetry] = useAsyncTask(retryLaunch);
   const [hasRetried, setHasRetried] = useState(false);
   const title = hasRetried
     ? 'Still can’t read your pairing'
     : 'Can’t read your pairing';
-  useAnnouncement(isRefreshing ? null : title);
+  useAnnouncement(isRetrying ? null : title);
 
   // A successful retry unmounts this screen.
   async function retryRead() {
-    await startRefresh();
+    await startRetry();
     setHasRetried(true);
   }
 
@@ -35,7 +35,7 @@ export function UnreadableConnectionScreen() {
           <Button
             label="Retry"
             icon={RotateCw}
-            isBusy={isRefreshing}
+            isBusy={isRetrying}
             onPress={retryRead}
           />
           <Button
