@@ -58,6 +58,34 @@ test('gives advice when the push does not arrive', async () => {
 });
 
 test.each([
+  ['granted', /^Ask your administrator/],
+  ['denied', /^Fix what’s listed above/],
+])(
+  'with permission %s, the advice for a lost push matches %s',
+  async (permission, expectedAdvice) => {
+    const { pressButton } = await renderSettings({
+      configure: ({ phone }) =>
+        phone.pushService.setPermissionResponse(permission),
+    });
+    await pressButton(LABEL);
+
+    await advanceClock(30_000);
+
+    expect(screen.getByText(expectedAdvice)).toBeOnTheScreen();
+  },
+);
+
+test('reports an arrived test in the summary', async () => {
+  const { phone } = await renderSettings();
+
+  await deliverTestPush(phone);
+
+  expect(
+    screen.getByText('The last test reached this phone'),
+  ).toBeOnTheScreen();
+});
+
+test.each([
   [409, 'Not sent'],
   [500, 'Couldn’t send'],
 ])('reports status %d as “%s”', async (status, expectedText) => {

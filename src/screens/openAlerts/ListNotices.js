@@ -9,7 +9,7 @@ import {
   useApplication,
   useApplicationState,
 } from '../../hooks/useApplication';
-import { useReadinessChecks } from '../../hooks/useReadiness';
+import { useFailedSystemChecks } from '../../hooks/useReadiness';
 import { spacing } from '../../theme/metrics';
 
 export const NOTICES_MIN_HEIGHT = spacing.xs;
@@ -63,10 +63,7 @@ export function ListNotices() {
 
 function ReadinessBanner() {
   const { fixReadinessProblem } = useApplication();
-  // Turning the ringtone off is the user's own choice, so only Settings mentions it.
-  const check = useReadinessChecks().find(
-    ({ id, problem }) => problem && id !== 'ringtone',
-  );
+  const [check] = useFailedSystemChecks();
 
   if (!check) {
     return null;

@@ -7,15 +7,9 @@ import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useApplicationState } from '../../hooks/useApplication';
+import { useFailedSystemChecks } from '../../hooks/useReadiness';
 import { spacing } from '../../theme/metrics';
 import { ReadinessProblem } from './ReadinessProblem';
-
-const READY_SUMMARY = {
-  icon: BellRing,
-  tone: 'success',
-  title: 'Ready to wake you',
-  message: 'Send a test to hear it ring',
-};
 
 function buildWarning(message) {
   const title = 'Alerts may not wake you';
@@ -36,7 +30,15 @@ function describeReadiness({ problemCount, isOnline, testPush }) {
   if (['notArrived', 'noPushToken'].includes(testPush?.status)) {
     return buildWarning('The last test never reached this phone');
   }
-  return READY_SUMMARY;
+  return {
+    icon: BellRing,
+    tone: 'success',
+    title: 'Ready to wake you',
+    message:
+      testPush?.status === 'arrived'
+        ? 'The last test reached this phone'
+        : 'Send a test to hear it ring',
+  };
 }
 
 /** The overall result of `checks`, followed by each problem and its fix. */
@@ -44,11 +46,9 @@ export function ReadinessSummary({ checks }) {
   const isFocused = useIsFocused();
   const isOnline = useApplicationState(state => state.isOnline);
   const testPush = useApplicationState(state => state.testPush);
-  const failedChecks = checks.filter(check => check.problem);
-  // A row for the ringtone would move its switch from under the user's finger.
-  const listedChecks = failedChecks.filter(check => check.id !== 'ringtone');
+  const failedSystemChecks = useFailedSystemChecks();
   const { icon, tone, title, message } = describeReadiness({
-    problemCount: failedChecks.length,
+    problemCount: checks.filter(check => check.problem).length,
     isOnline,
     testPush,
   });
@@ -65,7 +65,7 @@ export function ReadinessSummary({ checks }) {
           </AppText>
         </View>
       </View>
-      {listedChecks.map(check => (
+      {failedSystemChecks.map(check => (
         <ReadinessProblem key={check.id} check={check} />
       ))}
     </Card>

@@ -5,6 +5,7 @@ import {
   useApplication,
   useApplicationState,
 } from '../../hooks/useApplication';
+import { useFailedSystemChecks } from '../../hooks/useReadiness';
 import { useColors } from '../../theme/theme';
 import { PressableSettingsRow } from './SettingsRow';
 
@@ -12,22 +13,20 @@ const LABEL = 'Test notification';
 // A shorter duration would read "0.0 s".
 const MIN_DISPLAYED_DURATION_MS = 100;
 
-const FAILURE_BY_STATUS = {
-  notArrived: {
-    value: 'Didn’t arrive',
-    advice:
-      'Fix any problem above and try again, or ask your administrator to check push delivery.',
-  },
-  noPushToken: {
-    value: 'Not sent',
-    advice:
-      'The server has no push address for this phone, so fix the push problem above and try again.',
-  },
-  failed: {
-    value: 'Couldn’t send',
-    advice: 'Check your connection, then try again.',
-  },
+const FAILURE_TEXT_BY_STATUS = {
+  notArrived: 'Didn’t arrive',
+  noPushToken: 'Not sent',
+  failed: 'Couldn’t send',
 };
+
+function getFailureAdvice(status, hasListedProblem) {
+  if (status === 'failed') {
+    return 'Check your connection, then try again.';
+  }
+  return hasListedProblem
+    ? 'Fix what’s listed above, then try again.'
+    : 'Ask your administrator to check push delivery, then try again.';
+}
 
 /** `durationMs` is null for a test that this process did not request. */
 function formatArrival(durationMs) {
@@ -38,7 +37,7 @@ function formatArrival(durationMs) {
   return `Arrived in ${seconds.toFixed(1)} s`;
 }
 
-function describeTestPush(testPush) {
+function describeTestPush(testPush, hasListedProblem) {
   if (!testPush) {
     return { value: 'Send', valueColor: 'link' };
   }
@@ -48,14 +47,19 @@ function describeTestPush(testPush) {
   if (testPush.status === 'arrived') {
     return { value: formatArrival(testPush.durationMs), valueColor: 'success' };
   }
-  return { ...FAILURE_BY_STATUS[testPush.status], valueColor: 'danger' };
+  return {
+    value: FAILURE_TEXT_BY_STATUS[testPush.status],
+    valueColor: 'danger',
+    advice: getFailureAdvice(testPush.status, hasListedProblem),
+  };
 }
 
 export function TestNotificationRow() {
   const colors = useColors();
   const { sendTestPush } = useApplication();
   const testPush = useApplicationState(state => state.testPush);
-  const result = describeTestPush(testPush);
+  const hasListedProblem = useFailedSystemChecks().length > 0;
+  const result = describeTestPush(testPush, hasListedProblem);
   useAnnouncement(testPush && `${LABEL}: ${result.value}`);
 
   return (
