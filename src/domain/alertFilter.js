@@ -1,3 +1,5 @@
+import { compareOpenAlerts } from './alert';
+
 // Latin, Greek and Cyrillic accents, and Arabic vowel marks.
 const DIACRITICS = /[\u0300-\u036f]|[\u064b-\u065f]/g;
 
@@ -44,4 +46,13 @@ export function countNewAlerts(alerts, knownIds) {
   return alerts.filter(
     alert => alert.status === 'triggered' && !knownIds.has(alert.id),
   ).length;
+}
+
+/** Omits the alerts that are not in `previousAlerts` and sort before `boundaryAlert`. */
+export function omitArrivalsBefore(alerts, previousAlerts, boundaryAlert) {
+  const previousIds = new Set(previousAlerts.map(alert => alert.id));
+  return alerts.filter(
+    alert =>
+      previousIds.has(alert.id) || compareOpenAlerts(alert, boundaryAlert) > 0,
+  );
 }

@@ -26,6 +26,12 @@ export const OPEN_ALERT_STATES = {
     await pairDevice(app);
     await app.dragRow(HIGH_TITLE, -135);
   },
+  'open-new-alerts': async (app, server) => {
+    await pairDevice(app);
+    await app.getRow('Low').last().hover();
+    await server.triggerAlerts({ fields: { severity: 'critical' } });
+    await app.waitForText('1 new alert');
+  },
   'open-search': app => searchAlerts(app, 'prod-fra'),
   'open-no-match': app => searchAlerts(app, 'mainframe'),
   'open-empty': async (app, server) => {

@@ -1,21 +1,14 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  FadeIn,
-  FadeOut,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { shallow } from 'zustand/shallow';
 import { AlertRow } from '../../components/AlertRow';
 import { isActionAllowed } from '../../domain/pendingActions';
 import { useUiAdapters } from '../../hooks/useUiAdapters';
-import { radii, spacing } from '../../theme/metrics';
+import { radii } from '../../theme/metrics';
 import { SwipeUnderlay } from './SwipeUnderlay';
 import { useRowSwipe } from './useRowSwipe';
-
-const ENTER_ANIMATION = FadeIn.duration(220);
-const EXIT_ANIMATION = FadeOut.duration(120);
 
 function SwipeableAlertRow({
   alert,
@@ -53,28 +46,22 @@ function SwipeableAlertRow({
   }));
 
   return (
-    <Animated.View
-      entering={ENTER_ANIMATION}
-      exiting={EXIT_ANIMATION}
-      style={styles.cell}
-    >
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false} style={styles.clip}>
-          {isDisplaced && <SwipeUnderlay offset={offset} />}
-          <Animated.View style={offsetStyle}>
-            <AlertRow
-              alert={alert}
-              onOpen={onOpen}
-              disabled={isDisplaced}
-              accessibilityActions={accessibilityActions}
-              onAccessibilityAction={event =>
-                runAction(event.nativeEvent.actionName)
-              }
-            />
-          </Animated.View>
-        </View>
-      </GestureDetector>
-    </Animated.View>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.clip}>
+        {isDisplaced && <SwipeUnderlay offset={offset} />}
+        <Animated.View style={offsetStyle}>
+          <AlertRow
+            alert={alert}
+            onOpen={onOpen}
+            disabled={isDisplaced}
+            accessibilityActions={accessibilityActions}
+            onAccessibilityAction={event =>
+              runAction(event.nativeEvent.actionName)
+            }
+          />
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
@@ -89,6 +76,5 @@ function arePropsEqual(
 export const OpenAlertRow = memo(SwipeableAlertRow, arePropsEqual);
 
 const styles = StyleSheet.create({
-  cell: { paddingBottom: spacing.sm },
   clip: { borderRadius: radii.card, overflow: 'hidden' },
 });
