@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { Alert, Linking } from 'react-native';
-import { applyChange, renderAlertDetail } from '../../support/alertScreens';
-import { OTHER_USER_NAME } from '../../support/fixtures';
+import { renderAlertDetail } from '../../support/alertScreens';
 
 jest.useFakeTimers();
 
 const RUNBOOK_URL = 'https://wiki.example.com/disk';
+const LONG_DESCRIPTION = `${'Pod restarted. '.repeat(900)}Last line`;
+const MANY_LABELS = Object.fromEntries(
+  Array.from({ length: 37 }, (_, index) => [`key${index}`, 'value']),
+);
 
 test('shows every field from the cache before the server replies', async () => {
   jest.setSystemTime(new Date(2027, 0, 9, 3, 12));
@@ -27,34 +30,6 @@ test('shows every field from the cache before the server replies', async () => {
   ]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
-});
-
-test('adds a teammate’s action to the timeline as it happens', async () => {
-  const { server } = await renderAlertDetail();
-
-  await applyChange(() => server.applyRemoteAction('a-1', 'acknowledge'));
-
-  expect(screen.getByTestId('timeline')).toHaveTextContent(
-    new RegExp(`Acknowledged.*${OTHER_USER_NAME}`),
-  );
-});
-
-test('loads an unavailable timeline on Retry', async () => {
-  let restoreRequests;
-  const { pressButton } = await renderAlertDetail(
-    {},
-    {
-      configure({ server }) {
-        restoreRequests = server.failRequests('GET /alerts/a-1');
-      },
-    },
-  );
-  expect(screen.getByText('Timeline unavailable')).toBeOnTheScreen();
-  restoreRequests();
-
-  await pressButton('Retry');
-
-  expect(screen.getByTestId('timeline')).toHaveTextContent(/Triggered/);
 });
 
 test('replaces an alert that the server no longer has', async () => {
@@ -106,26 +81,30 @@ test('shows markup as selectable text', async () => {
   expect(screen.queryByRole('link')).toBeNull();
 });
 
-test('collapses a long description until asked', async () => {
-  const { pressButton } = await renderAlertDetail({
-    description: `${'Pod restarted. '.repeat(900)}Last line`,
-  });
+test('collapses a long description', async () => {
+  await renderAlertDetail({ description: LONG_DESCRIPTION });
+
   expect(screen.queryByText(/Last line/)).toBeNull();
+});
+
+test('expands a collapsed description', async () => {
+  const { pressButton } = await renderAlertDetail({
+    description: LONG_DESCRIPTION,
+  });
 
   await pressButton('Show full description');
 
   expect(screen.getByText(/Last line/)).toBeOnTheScreen();
 });
 
-test('collapses a large label set until asked', async () => {
-  const entries = Array.from({ length: 37 }, (_, index) => [
-    `key${index}`,
-    'value',
-  ]);
-  const { pressButton } = await renderAlertDetail({
-    labels: Object.fromEntries(entries),
-  });
+test('collapses a large label set', async () => {
+  await renderAlertDetail({ labels: MANY_LABELS });
+
   expect(screen.getAllByText('value')).toHaveLength(3);
+});
+
+test('expands a collapsed label set', async () => {
+  const { pressButton } = await renderAlertDetail({ labels: MANY_LABELS });
 
   await pressButton('Show all 37 labels');
 

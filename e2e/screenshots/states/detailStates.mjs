@@ -87,6 +87,24 @@ export const DETAIL_STATES = {
     server.resetAlerts({ openAlerts: [LONG_ALERT] });
     await openDetail(app, LONG_TITLE);
   },
+  'detail-long-timeline': async (app, server) => {
+    const event = {
+      type: 'notified',
+      actor: 'Dev Responder',
+      at: new Date().toISOString(),
+    };
+    server.resetAlerts({
+      openAlerts: [
+        {
+          title: CRITICAL_TITLE,
+          service: 'ledger-db',
+          source: 'Prometheus',
+          events: Array(300).fill(event),
+        },
+      ],
+    });
+    await openDetail(app, CRITICAL_TITLE);
+  },
 
   'resolve-empty': app => enterNote(app, ''),
   'resolve-at-limit': app => enterNote(app, NOTE.padEnd(500, NOTE)),

@@ -7,7 +7,7 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { useApplicationState } from '../../hooks/useApplication';
 import { spacing } from '../../theme/metrics';
 import { useColors } from '../../theme/theme';
-import { TimelineEvent } from './TimelineEvent';
+import { TimelineCard } from './TimelineCard';
 
 export function Timeline({ alertId, hasFailed, onRetry }) {
   const colors = useColors();
@@ -39,22 +39,7 @@ export function Timeline({ alertId, hasFailed, onRetry }) {
             </View>
           </Card>
         )}
-        {events && (
-          <Card>
-            <View testID="timeline" style={styles.events}>
-              {events.map((event, index) => (
-                <TimelineEvent
-                  key={event.id}
-                  event={event}
-                  isLast={index === events.length - 1}
-                />
-              ))}
-              {events.length === 0 && (
-                <AppText color="textMuted">No events yet</AppText>
-              )}
-            </View>
-          </Card>
-        )}
+        {events && <TimelineCard events={events} />}
       </View>
     </>
   );
@@ -62,7 +47,6 @@ export function Timeline({ alertId, hasFailed, onRetry }) {
 
 const styles = StyleSheet.create({
   content: { gap: spacing.sm },
-  events: { paddingVertical: spacing.md },
   loading: {
     flexDirection: 'row',
     alignItems: 'center',

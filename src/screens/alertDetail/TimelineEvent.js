@@ -1,4 +1,3 @@
-import Info from 'lucide-react-native/icons/info';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Send from 'lucide-react-native/icons/send';
 import Zap from 'lucide-react-native/icons/zap';
@@ -12,23 +11,17 @@ import { radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
 import { LinkedText } from './LinkedText';
 
-const EVENT_APPEARANCE = new Map([
-  ['triggered', { label: 'Triggered', icon: Zap, tone: 'danger' }],
-  ['notified', { label: 'Notified', icon: Send, tone: 'neutral' }],
-  ['acknowledged', STATUS_APPEARANCE.acknowledged],
-  ['resolved', STATUS_APPEARANCE.resolved],
-  ['note', { label: 'Note', icon: MessageSquareText, tone: 'neutral' }],
-]);
-const UNKNOWN_EVENT_APPEARANCE = {
-  label: 'Updated',
-  icon: Info,
-  tone: 'neutral',
+const EVENT_APPEARANCE = {
+  triggered: { label: 'Triggered', icon: Zap, tone: 'danger' },
+  notified: { label: 'Notified', icon: Send, tone: 'neutral' },
+  acknowledged: STATUS_APPEARANCE.acknowledged,
+  resolved: STATUS_APPEARANCE.resolved,
+  note: { label: 'Note', icon: MessageSquareText, tone: 'neutral' },
 };
 
 export function TimelineEvent({ event, isLast }) {
   const styles = useStyles();
-  const { label, icon, tone } =
-    EVENT_APPEARANCE.get(event.type) ?? UNKNOWN_EVENT_APPEARANCE;
+  const { label, icon, tone } = EVENT_APPEARANCE[event.type];
 
   return (
     <View style={styles.event}>
