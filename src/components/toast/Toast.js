@@ -72,6 +72,8 @@ const useStyles = createThemedStyles(colors => ({
     marginBottom: spacing.sm,
     padding: spacing.md,
     borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.toastBorder,
     backgroundColor: colors.toast,
     boxShadow: FLOATING_SHADOW,
   },
