@@ -1,6 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { Pressable, View } from 'react-native';
 import { getAlertTitle } from '../domain/alert';
+import { useIsNarrowScreen } from '../hooks/useScreenSize';
 import { radii, spacing } from '../theme/metrics';
 import { createThemedStyles, useColors } from '../theme/theme';
 import { SEVERITY_APPEARANCE, STATUS_APPEARANCE } from './alertAppearance';
@@ -16,7 +17,9 @@ import { IconBadge } from './IconBadge';
 export function AlertRow({ alert, onOpen, ...pressableProps }) {
   const styles = useStyles();
   const colors = useColors();
+  const isNarrowScreen = useIsNarrowScreen();
   const severity = SEVERITY_APPEARANCE[alert.severity];
+  const status = STATUS_APPEARANCE[alert.status];
 
   return (
     <Pressable
@@ -30,7 +33,7 @@ export function AlertRow({ alert, onOpen, ...pressableProps }) {
       <View style={styles.content}>
         <View style={styles.titleLine}>
           <AppText variant="rowTitle" numberOfLines={3} style={styles.title}>
-            {getAlertTitle(alert)}
+            {getAlertTitle(alert).replace(/\s+/g, ' ')}
           </AppText>
           <AlertRowTime alert={alert} />
         </View>
@@ -46,7 +49,7 @@ export function AlertRow({ alert, onOpen, ...pressableProps }) {
             </AppText>
             {alert.service ? ` · ${alert.service}` : null}
           </AppText>
-          <Chip {...STATUS_APPEARANCE[alert.status]} />
+          <Chip {...status} icon={isNarrowScreen ? null : status.icon} />
         </View>
         {alert.isUnsent && (
           <View style={styles.unsentLine}>
@@ -79,13 +82,13 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'flex-start',
     columnGap: spacing.sm,
   },
-  title: { flexGrow: 1, flexBasis: '65%', textAlign: 'left' },
+  title: { flexGrow: 1, flexBasis: '68%', textAlign: 'left' },
   statusLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.xs,
   },
-  service: { flexGrow: 1, flexBasis: '40%' },
+  service: { flexGrow: 1, maxWidth: '100%' },
   unsentLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

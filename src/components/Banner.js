@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  text: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.sm },
+  text: { flexGrow: 1, flexBasis: '65%', paddingVertical: spacing.sm },
   status: { paddingVertical: spacing.xs },
   action: { alignItems: 'flex-end' },
   dismissButton: { marginStart: -spacing.sm, marginEnd: -spacing.md },

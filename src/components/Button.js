@@ -26,6 +26,7 @@ export function Button({
   isLarge = false,
   isDisabled = false,
   isBusy = false,
+  maxLabelScale = isLarge ? MAX_LARGE_LABEL_SCALE : MAX_FONT_SCALE,
   style,
   ...pressableProps
 }) {
@@ -56,7 +57,7 @@ export function Button({
       <AppText
         variant={isLarge ? 'headline' : 'rowTitle'}
         color={labelColor}
-        maxFontSizeMultiplier={isLarge ? MAX_LARGE_LABEL_SCALE : MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxLabelScale}
         isCentered
         isTabular
         style={styles.label}

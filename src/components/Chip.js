@@ -9,7 +9,7 @@ export function Chip({ label, icon: Icon, tone }) {
 
   return (
     <View style={[styles.chip, surfaceStyle]}>
-      <Icon size={13} color={colors[tone]} />
+      {Icon && <Icon size={13} color={colors[tone]} />}
       <AppText variant="caption" color={tone}>
         {label}
       </AppText>

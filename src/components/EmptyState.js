@@ -1,6 +1,8 @@
 import { View } from 'react-native';
+import { useIsShortScreen } from '../hooks/useScreenSize';
 import { radii, spacing } from '../theme/metrics';
 import { createThemedStyles } from '../theme/theme';
+import { MAX_HEADING_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { IconBadge } from './IconBadge';
@@ -18,13 +20,19 @@ export function EmptyState({
   style,
 }) {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
 
   return (
     <View style={[styles.container, style]}>
-      <View style={styles.halo}>
-        <IconBadge icon={icon} tone={tone} size={84} />
+      <View style={[styles.halo, isShortScreen && styles.smallHalo]}>
+        <IconBadge icon={icon} tone={tone} size={isShortScreen ? 52 : 84} />
       </View>
-      <AppText role="heading" variant="title" isCentered>
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={MAX_HEADING_SCALE}
+        isCentered
+      >
         {title}
       </AppText>
       <AppText color="textSecondary" isCentered style={styles.message}>
@@ -50,6 +58,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
+  smallHalo: { marginBottom: spacing.xs, padding: spacing.sm },
   message: { width: '100%', maxWidth: 320 },
   action: {
     minWidth: 160,

@@ -7,6 +7,8 @@ export const MONOSPACE_FONT = Platform.select({
 
 // A screen title is already large; at full scale it would crowd out the content.
 export const MAX_TITLE_SCALE = 1.3;
+// At this scale the `title` variant is still larger than body text at 200%.
+export const MAX_HEADING_SCALE = 1.5;
 
 export const typography = {
   display: {

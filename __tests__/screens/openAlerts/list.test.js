@@ -36,6 +36,12 @@ test('shows the title, age, severity, service and status in a row', async () => 
   }
 });
 
+test('spends no line of a row on line breaks in its title', async () => {
+  await renderOpenAlerts({ alerts: [buildAlert({ title: 'Disk\n\n\nfull' })] });
+
+  expect(getRowText('a-1', /^Disk/).children).toEqual(['Disk full']);
+});
+
 test('counts the open alerts in the header', async () => {
   await renderOpenAlerts({ alerts: buildAlerts(3) });
 

@@ -81,4 +81,21 @@ export const PAIRING_STATES = {
     await submitValidToken(app, server);
     await app.waitForText('Certificate error');
   },
+  'pairing-app-outdated': async (app, server) => {
+    await app.page.route(/\/version$/, route =>
+      route.fulfill({ json: { apiVersion: 2, serverVersion: '9.0.0' } }),
+    );
+    await submitValidToken(app, server);
+    await app.waitForText('Pagebell needs an update');
+  },
+  'pairing-server-error': async (app, server) => {
+    server.setSwitches({ failure: { status: 500, pathPattern: '/pair' } });
+    await submitValidToken(app, server);
+    await app.waitForText('Server error');
+  },
+  'pairing-storage-error': async (app, server) => {
+    await app.callControl('setFault', 'keychainFailure', true);
+    await submitValidToken(app, server);
+    await app.waitForText('Couldn’t save the pairing');
+  },
 };

@@ -10,6 +10,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useScreenReaderFocus } from '../../hooks/useScreenReaderFocus';
 import { GUTTER, MIN_TARGET_SIZE, radii, spacing } from '../../theme/metrics';
 import { createThemedStyles } from '../../theme/theme';
+import { MAX_HEADING_SCALE } from '../../theme/typography';
 import { AppText } from '../AppText';
 import { IconBadge } from '../IconBadge';
 import { IconButton } from '../IconButton';
@@ -59,6 +60,7 @@ export function SheetPanel({ title, icon, hasCloseButton, onClose, children }) {
               ref={titleRef}
               role="heading"
               variant="title"
+              maxFontSizeMultiplier={MAX_HEADING_SCALE}
               style={styles.title}
             >
               {title}

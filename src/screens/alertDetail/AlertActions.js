@@ -31,7 +31,7 @@ export function AlertActions({ alert }) {
   return (
     <ActionBar testID="alert-actions" hasSurface>
       {alert.isUnsent && (
-        <Banner icon={Clock} title="Not sent yet" status="May still escalate" />
+        <Banner icon={Clock} title="Not sent yet" detail="May still escalate" />
       )}
       {isActionAllowed(alert.status, 'resolve') && (
         <ButtonRow>

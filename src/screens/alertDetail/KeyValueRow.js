@@ -33,6 +33,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingVertical: 9,
   },
-  name: { minWidth: '27%', maxWidth: '100%' },
+  name: { minWidth: '27%', maxWidth: '100%', textAlign: 'left' },
   value: { maxWidth: '100%' },
 });

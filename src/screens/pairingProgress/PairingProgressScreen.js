@@ -1,11 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useEffect } from 'react';
+import { Fragment, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ActionLayout } from '../../components/ActionLayout';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { getServerHost } from '../../domain/pairingInput';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -13,6 +14,8 @@ import {
   useApplication,
   useApplicationState,
 } from '../../hooks/useApplication';
+import { useIsShortScreen } from '../../hooks/useScreenSize';
+import { spacing } from '../../theme/metrics';
 import { PAIRING_FAILURES } from './pairingFailures';
 import { PairingSteps } from './PairingSteps';
 
@@ -42,6 +45,7 @@ function PairingSummary({ host, failure }) {
 export function PairingProgressScreen({ navigation, route }) {
   const { retryPairing, cancelPairing } = useApplication();
   const pairing = useApplicationState(state => state.pairing);
+  const ButtonGroup = useIsShortScreen() ? ButtonRow : Fragment;
   const freeHeight = useSafeAreaFrame().height - FAILURE_LAYOUT_HEIGHT;
   const offsetStyle = { paddingTop: Math.max(freeHeight / 2, 0) };
 
@@ -58,7 +62,7 @@ export function PairingProgressScreen({ navigation, route }) {
   }
   const failure = PAIRING_FAILURES[pairing.errorCode];
   const failureActions = failure && (
-    <>
+    <ButtonGroup>
       <Button
         label="Retry"
         icon={RotateCw}
@@ -70,7 +74,7 @@ export function PairingProgressScreen({ navigation, route }) {
         variant={failure.shouldChangeDetails ? 'primary' : 'secondary'}
         onPress={() => navigation.popTo('ManualEntry', route.params)}
       />
-    </>
+    </ButtonGroup>
   );
 
   return (
@@ -85,5 +89,5 @@ export function PairingProgressScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 0 },
+  summary: { flexGrow: 0, paddingTop: spacing.sm, paddingHorizontal: 0 },
 });

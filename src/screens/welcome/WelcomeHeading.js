@@ -1,16 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppMark } from '../../components/AppMark';
 import { AppText } from '../../components/AppText';
+import { useIsShortScreen } from '../../hooks/useScreenSize';
 import { spacing } from '../../theme/metrics';
 
-// Below this height, a stacked mark and name push the instructions out of view.
-const MIN_STACKED_SCREEN_HEIGHT = 700;
 // The name is one word, which must fit one line of a 320-point screen.
 const MAX_NAME_SCALE = 1.3;
 
 export function WelcomeHeading() {
-  const isCompact = useSafeAreaFrame().height < MIN_STACKED_SCREEN_HEIGHT;
+  const isCompact = useIsShortScreen();
 
   return (
     <View style={styles.heading}>
