@@ -26,6 +26,17 @@ test('shows no notice on a first run', async () => {
   expect(screen.queryByText(/disconnected|Unpaired/)).not.toBeOnTheScreen();
 });
 
+test('shows a disconnection as the screen’s heading', async () => {
+  const { user, server } = await renderOpenAlerts();
+  server.revokeDevice();
+
+  await openTab(user, 'Closed');
+
+  expect(
+    screen.getByRole('heading', { name: DISCONNECT_MESSAGE }),
+  ).toBeOnTheScreen();
+});
+
 test('announces a disconnection with what to do next', async () => {
   const { user, server } = await renderOpenAlerts();
   server.revokeDevice();
@@ -33,7 +44,7 @@ test('announces a disconnection with what to do next', async () => {
   await openTab(user, 'Closed');
 
   expect(getAnnouncements()).toContain(
-    `${DISCONNECT_MESSAGE}. Pair it again to get alerts.`,
+    `${DISCONNECT_MESSAGE}. You won’t be paged on this phone until you pair it again.`,
   );
 });
 

@@ -1,47 +1,44 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { StyleSheet } from 'react-native';
-import { Banner } from '../../components/Banner';
+import { EmptyState } from '../../components/EmptyState';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useApplicationState } from '../../hooks/useApplication';
-import { spacing } from '../../theme/metrics';
 
-const BANNER_BY_REASON = {
+const CONTENT_BY_REASON = {
   revoked: {
     tone: 'danger',
-    icon: Unlink,
+    icon: BellOff,
     title: 'This device was disconnected from the server',
-    message: 'Pair it again to get alerts.',
+    message: 'You won’t be paged on this phone until you pair it again.',
   },
   unpairedLocally: {
     tone: 'warning',
-    icon: CloudOff,
+    icon: Unlink,
     title: 'Unpaired on this phone only',
     message: 'Remove this device in your server’s web interface too.',
   },
 };
 
 function describeNotice({ reason, unsentActionCount }) {
-  const banner = BANNER_BY_REASON[reason];
+  const content = CONTENT_BY_REASON[reason];
   if (!unsentActionCount) {
-    return banner;
+    return content;
   }
   const discardMessage =
     unsentActionCount === 1
       ? '1 unsent action was discarded.'
       : `${unsentActionCount} unsent actions were discarded.`;
-  return { ...banner, message: `${discardMessage} ${banner.message}` };
+  return { ...content, message: `${discardMessage} ${content.message}` };
 }
 
-/** Says why the phone is no longer paired. Renders nothing on a first run. */
-export function WelcomeNotice() {
-  const notice = useApplicationState(state => state.welcomeNotice);
-  const banner = notice && describeNotice(notice);
-  useAnnouncement(banner && `${banner.title}. ${banner.message}`);
+/** Says why the phone is no longer paired. */
+export function WelcomeNotice({ notice }) {
+  const content = describeNotice(notice);
+  useAnnouncement(`${content.title}. ${content.message}`);
 
-  return banner && <Banner {...banner} style={styles.banner} />;
+  return <EmptyState {...content} style={styles.notice} />;
 }
 
 const styles = StyleSheet.create({
-  banner: { marginTop: spacing.md, paddingVertical: spacing.xs },
+  notice: { flexGrow: 0, paddingHorizontal: 0, paddingVertical: 0 },
 });

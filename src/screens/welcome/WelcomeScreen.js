@@ -1,9 +1,10 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionLayout } from '../../components/ActionLayout';
 import { Button } from '../../components/Button';
+import { useApplicationState } from '../../hooks/useApplication';
 import { spacing } from '../../theme/metrics';
 import { PairingInstructions } from './PairingInstructions';
 import { WelcomeHeading } from './WelcomeHeading';
@@ -11,10 +12,12 @@ import { WelcomeNotice } from './WelcomeNotice';
 
 export function WelcomeScreen({ navigation }) {
   const insets = useSafeAreaInsets();
+  const notice = useApplicationState(state => state.welcomeNotice);
 
   return (
     <ActionLayout
       topInset={insets.top}
+      contentStyle={styles.content}
       actions={
         <>
           <Button
@@ -31,20 +34,16 @@ export function WelcomeScreen({ navigation }) {
         </>
       }
     >
-      <WelcomeNotice />
-      <View style={styles.introduction}>
-        <WelcomeHeading />
-        <PairingInstructions />
-      </View>
+      {notice ? <WelcomeNotice notice={notice} /> : <WelcomeHeading />}
+      <PairingInstructions />
     </ActionLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  introduction: {
-    flexGrow: 1,
+  content: {
     justifyContent: 'center',
     gap: spacing.xl,
-    paddingVertical: spacing.lg,
+    paddingVertical: spacing.sm,
   },
 });
