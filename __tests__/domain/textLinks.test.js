@@ -12,6 +12,10 @@ test.each([
   ],
   ['(see https://a.example/x).', ['https://a.example/x']],
   ['https://a.example/Lag_(db)', ['https://a.example/Lag_(db)']],
+  [
+    '((https://a.example/?q=rate(x[5m]))).',
+    ['https://a.example/?q=rate(x[5m])'],
+  ],
   ['[Runbook](https://a.example/x)', ['https://a.example/x']],
   ['<a href="https://a.example">x</a>', ['https://a.example']],
   ['https://[::1]:9090/graph', ['https://[::1]:9090/graph']],

@@ -2,22 +2,31 @@
 const URL_PATTERN = /\bhttps?:\/\/[^\s<>"`“”\u3000-\u303f\uff01-\uff1f]+/gi;
 const HOST_PATTERN = /^https?:\/\/[^/?#]/i;
 const SENTENCE_PUNCTUATION = ".,;:!?'’*…،";
-const OPENING_BRACKETS = { ')': '(', ']': '[', '}': '{' };
+const OPENING_BRACKETS = '([{';
+const CLOSING_BRACKETS = ')]}';
 
-function hasSentenceEnding(url) {
-  const lastCharacter = url.slice(-1);
-  const openingBracket = OPENING_BRACKETS[lastCharacter];
-  return openingBracket
-    ? url.split(lastCharacter).length > url.split(openingBracket).length
-    : SENTENCE_PUNCTUATION.includes(lastCharacter);
-}
-
+/** Drops trailing punctuation, and trailing brackets that close nothing in `candidate`. */
 function trimSentenceEnding(candidate) {
-  let url = candidate;
-  while (hasSentenceEnding(url)) {
-    url = url.slice(0, -1);
+  let bracketDepth = 0;
+  let endIndex = 0;
+
+  for (let index = 0; index < candidate.length; index += 1) {
+    const character = candidate[index];
+    const isClosingBracket = CLOSING_BRACKETS.includes(character);
+    if (
+      SENTENCE_PUNCTUATION.includes(character) ||
+      (isClosingBracket && bracketDepth === 0)
+    ) {
+      continue;
+    }
+    if (isClosingBracket) {
+      bracketDepth -= 1;
+    } else if (OPENING_BRACKETS.includes(character)) {
+      bracketDepth += 1;
+    }
+    endIndex = index + 1;
   }
-  return url;
+  return candidate.slice(0, endIndex);
 }
 
 /** Splits `text` into `{ text, url? }` segments. Only http and https URLs get a `url`. */
