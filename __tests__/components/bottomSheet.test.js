@@ -33,8 +33,11 @@ test('closes on a press outside', async () => {
 
 test('closes on the screen reader’s escape gesture', async () => {
   await renderSheet();
+  const [dialog] = screen.container.queryAll(
+    ({ props }) => props.role === 'dialog',
+  );
 
-  await fireEvent(screen.getByText(TITLE), 'accessibilityEscape');
+  await fireEvent(dialog, 'accessibilityEscape');
 
   expect(screen.queryByText(TITLE)).toBeNull();
 });

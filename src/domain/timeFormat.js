@@ -1,4 +1,5 @@
 import moment from 'moment';
+import { formatQuantity } from './numberFormat';
 
 const AGE_UNITS = [
   { name: 'day', symbol: 'd' },
@@ -24,10 +25,7 @@ export function formatShortAge(time, now) {
 /** "just now", "1 minute ago" or "5 hours ago". */
 export function formatLongAge(time, now) {
   const age = measureAge(time, now);
-  if (!age) {
-    return 'just now';
-  }
-  return `${age.count} ${age.name}${age.count === 1 ? '' : 's'} ago`;
+  return age ? `${formatQuantity(age.count, age.name)} ago` : 'just now';
 }
 
 /** The long age with minutes abbreviated: "2 min ago". */

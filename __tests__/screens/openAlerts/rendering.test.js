@@ -80,19 +80,31 @@ async function renderBurst(pushFields) {
   return context;
 }
 
-test('lists the first alert of a burst at once and the others together', async () => {
+test('lists only the first alert of a burst at once', async () => {
   await renderBurst({ ring: false });
+
   expect(getListedIds()).toEqual(['a-1']);
+});
+
+test('lists the other alerts of a burst together', async () => {
+  await renderBurst({ ring: false });
 
   await advanceClock(500);
 
   expect(getListedIds()).toHaveLength(3);
 });
 
+test('renders no arriving row behind a call', async () => {
+  await renderBurst({ ring: true });
+
+  await advanceClock(1000);
+
+  expect(getRenderedIds()).not.toContain('a-3');
+});
+
 test('lists the alerts that arrived behind a call as soon as it ends', async () => {
   const { pressButton } = await renderBurst({ ring: true });
   await advanceClock(1000);
-  expect(getRenderedIds()).not.toContain('a-3');
 
   await pressButton('Silence');
 

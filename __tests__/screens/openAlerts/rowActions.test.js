@@ -72,14 +72,22 @@ test('opens a row that has returned from a swipe', async () => {
   expect(screen.getByText('Timeline')).toBeOnTheScreen();
 });
 
-test('inserts an arriving alert only after the swipe ends', async () => {
+test('inserts no arriving alert during a swipe', async () => {
   const { addAlert } = await renderOpenAlerts();
-  const swipe = await startSwipe(40);
+  await startSwipe(40);
 
   await addAlert({ id: 'new', severity: 'critical' });
+
   expect(getListedIds()).toEqual(['a-1']);
+});
+
+test('inserts an alert that arrived during a swipe when it ends', async () => {
+  const { addAlert } = await renderOpenAlerts();
+  const swipe = await startSwipe(40);
+  await addAlert({ id: 'new', severity: 'critical' });
 
   await swipe.release();
+
   expect(getListedIds()).toEqual(['new', 'a-1']);
 });
 
@@ -110,13 +118,21 @@ test.each([
   },
 );
 
-test('marks a row as not sent until the server has the action', async () => {
+test('marks the row of an offline action as not sent', async () => {
   const { setOnline } = await renderOpenAlerts();
   await setOnline(false);
 
   await runRowAction('a-1', 'acknowledge');
+
   expect(getRowText('a-1', 'Not sent yet')).toBeOnTheScreen();
+});
+
+test('removes "Not sent yet" once the server has the action', async () => {
+  const { setOnline } = await renderOpenAlerts();
+  await setOnline(false);
+  await runRowAction('a-1', 'acknowledge');
 
   await setOnline(true);
+
   expect(screen.queryByText('Not sent yet')).toBeNull();
 });

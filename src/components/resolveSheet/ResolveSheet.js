@@ -16,7 +16,7 @@ export function ResolveSheet({ alertId, onClose }) {
   );
   const noteRef = useRef(draft);
 
-  function rememberNote(note) {
+  function storeNote(note) {
     noteRef.current = note;
   }
 
@@ -36,7 +36,7 @@ export function ResolveSheet({ alertId, onClose }) {
       <ResolveForm
         alertId={alertId}
         initialNote={draft}
-        onNoteChange={rememberNote}
+        onNoteChange={storeNote}
         onResolve={resolveAlert}
         onCancel={dismissSheet}
       />

@@ -15,7 +15,7 @@ export function CallActions({ alertId, onAcknowledge, onOpen, onSilence }) {
   const pressedAlertIdRef = useRef(null);
 
   // A more severe alert can replace the shown one while the finger is down.
-  function rememberShownAlert() {
+  function storePressedAlertId() {
     pressedAlertIdRef.current = alertId;
   }
 
@@ -34,7 +34,7 @@ export function CallActions({ alertId, onAcknowledge, onOpen, onSilence }) {
         icon={Check}
         variant="inverse"
         isLarge
-        onPressIn={rememberShownAlert}
+        onPressIn={storePressedAlertId}
         onPress={acknowledgePressedAlert}
       />
       <ButtonRow>
