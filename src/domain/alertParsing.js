@@ -47,9 +47,15 @@ export function parseAlert(json) {
 }
 
 function parseLabels(json) {
-  const entries = isObject(json) ? Object.entries(json) : [];
+  if (!isObject(json)) {
+    return {};
+  }
+  // Copying valid labels would be the largest cost of reading a long list.
+  if (Object.values(json).every(value => typeof value === 'string')) {
+    return json;
+  }
   return Object.fromEntries(
-    entries.map(([key, value]) => [key, parseText(value)]),
+    Object.entries(json).map(([key, value]) => [key, parseText(value)]),
   );
 }
 
