@@ -48,7 +48,8 @@ export function createFakeStorage({ backingStore }) {
   return {
     async getAllKeys() {
       assertAvailable();
-      return readKeys();
+      // SQLite returns keys in index order, not in the order of insertion.
+      return readKeys().sort();
     },
 
     async getMany(keys) {
