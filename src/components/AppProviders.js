@@ -2,7 +2,10 @@ import { useMemo } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { ApplicationContext } from '../hooks/useApplication';
+import {
+  ApplicationContext,
+  useApplicationState,
+} from '../hooks/useApplication';
 import { UiAdaptersContext } from '../hooks/useUiAdapters';
 import {
   ColorSchemeContext,
@@ -43,6 +46,9 @@ export function AppProviders({
 function RootView({ children }) {
   const styles = useStyles();
   const barStyle = useIsDarkTheme() ? 'light-content' : 'dark-content';
+  // StatusBar styles only Android's current activity, and does so on each render.
+  // After a lock screen call, the main activity needs a render when it returns.
+  useApplicationState(state => state.isForeground);
 
   return (
     <GestureHandlerRootView style={styles.root}>
