@@ -1,4 +1,4 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleExclamationPoint from 'lucide-react-native/icons/circle-exclamation-point';
 import { describeFailedAction } from '../domain/actionMessages';
 import { formatQuantity } from '../domain/numberFormat';
 import { Banner } from './Banner';
@@ -14,7 +14,7 @@ export function FailedActionBanner({ failedActions, onDismiss, style }) {
   return (
     <Banner
       tone="danger"
-      icon={CircleAlert}
+      icon={CircleExclamationPoint}
       title={title}
       detail={
         otherCount > 0

@@ -1,4 +1,4 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleExclamationPoint from 'lucide-react-native/icons/circle-exclamation-point';
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { useAnnouncement } from '../hooks/useAnnouncement';
@@ -54,7 +54,7 @@ export function TextField({
       />
       {error ? (
         <View style={styles.errorLine}>
-          <CircleAlert size={16} color={colors.danger} />
+          <CircleExclamationPoint size={16} color={colors.danger} />
           <AppText
             role="alert"
             variant="secondary"

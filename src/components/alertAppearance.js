@@ -1,15 +1,19 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleExclamationPoint from 'lucide-react-native/icons/circle-exclamation-point';
 import Info from 'lucide-react-native/icons/info';
-import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import OctagonExclamationPoint from 'lucide-react-native/icons/octagon-exclamation-point';
+import TriangleExclamationPoint from 'lucide-react-native/icons/triangle-exclamation-point';
 
 export const SEVERITY_APPEARANCE = {
-  critical: { label: 'Critical', icon: OctagonAlert, tone: 'critical' },
-  high: { label: 'High', icon: TriangleAlert, tone: 'high' },
-  medium: { label: 'Medium', icon: CircleAlert, tone: 'medium' },
+  critical: {
+    label: 'Critical',
+    icon: OctagonExclamationPoint,
+    tone: 'critical',
+  },
+  high: { label: 'High', icon: TriangleExclamationPoint, tone: 'high' },
+  medium: { label: 'Medium', icon: CircleExclamationPoint, tone: 'medium' },
   low: { label: 'Low', icon: Info, tone: 'low' },
 };
 

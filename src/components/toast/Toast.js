@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleExclamationPoint from 'lucide-react-native/icons/circle-exclamation-point';
 import Clock from 'lucide-react-native/icons/clock';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleExclamationPoint from 'lucide-react-native/icons/triangle-exclamation-point';
 import { Pressable } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import {
@@ -25,8 +25,8 @@ const ENTER_ANIMATION = FadeInDown.duration(180);
 const TONE_APPEARANCE = {
   success: { Icon: Check, color: 'success' },
   pending: { Icon: Clock, color: 'warning' },
-  warning: { Icon: TriangleAlert, color: 'warning' },
-  error: { Icon: CircleAlert, color: 'danger' },
+  warning: { Icon: TriangleExclamationPoint, color: 'warning' },
+  error: { Icon: CircleExclamationPoint, color: 'danger' },
 };
 
 /** Draws the first queued toast. ToastTimer announces and dismisses it. */

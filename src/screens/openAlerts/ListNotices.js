@@ -1,6 +1,6 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleExclamationPoint from 'lucide-react-native/icons/triangle-exclamation-point';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { FailedActionBanner } from '../../components/FailedActionBanner';
@@ -34,7 +34,7 @@ export function ListNotices() {
       <ReadinessBanner />
       {hasStorageError && (
         <Banner
-          icon={TriangleAlert}
+          icon={TriangleExclamationPoint}
           title="Can’t save on this phone"
           message="Unsent actions may be lost if the app closes, so free up some space."
           style={styles.banner}
@@ -42,7 +42,7 @@ export function ListNotices() {
       )}
       {malformedCount > 0 && (
         <Banner
-          icon={TriangleAlert}
+          icon={TriangleExclamationPoint}
           title={`${formatQuantity(malformedCount, 'alert')} couldn’t be read`}
           message="Check your server’s web interface for what’s missing here."
           style={styles.banner}

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { shallow } from 'zustand/shallow';
+import { shallow } from 'zustand/vanilla/shallow';
 import { AlertRow } from '../../components/AlertRow';
 import { isActionAllowed } from '../../domain/pendingActions';
 import { useUiAdapters } from '../../hooks/useUiAdapters';

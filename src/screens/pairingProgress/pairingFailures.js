@@ -2,9 +2,8 @@ import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import ServerCrash from 'lucide-react-native/icons/server-crash';
 import ServerOff from 'lucide-react-native/icons/server-off';
-import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import ShieldExclamationPoint from 'lucide-react-native/icons/shield-exclamation-point';
 
 /**
  * Keyed by `pairing.errorCode`. `shouldChangeDetails` marks the failures that
@@ -32,7 +31,7 @@ export const PAIRING_FAILURES = {
     shouldChangeDetails: true,
   },
   certificate: {
-    icon: ShieldAlert,
+    icon: ShieldExclamationPoint,
     title: 'Certificate error',
     getMessage: host =>
       `This phone doesn’t trust the certificate of ${host}. If your team runs its own certificate authority, install it on this phone.`,
@@ -44,7 +43,7 @@ export const PAIRING_FAILURES = {
       `The server at ${host} is newer than this app. Install the latest Pagebell, then pair again.`,
   },
   serverError: {
-    icon: ServerCrash,
+    icon: ServerOff,
     title: 'Server error',
     getMessage: host =>
       `The server at ${host} couldn’t finish pairing. Retry, and tell its administrator if it keeps failing.`,

@@ -1,5 +1,5 @@
 import { useHeaderHeight } from '@react-navigation/elements';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleExclamationPoint from 'lucide-react-native/icons/triangle-exclamation-point';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { ActionBar } from '../../components/ActionBar';
@@ -42,7 +42,7 @@ export function ScannerOverlay({ scanError, torchButton }) {
           <View style={styles.message}>
             {scanError ? (
               <Banner
-                icon={TriangleAlert}
+                icon={TriangleExclamationPoint}
                 title={scanError}
                 message="Scan the code in your profile, or enter the details manually."
               />

@@ -6,7 +6,7 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import Moon from 'lucide-react-native/icons/moon';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleExclamationPoint from 'lucide-react-native/icons/triangle-exclamation-point';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useColors } from '../../theme/theme';
 import { SettingsRow } from './SettingsRow';
@@ -34,7 +34,9 @@ export function CheckRow({ check }) {
       label={label}
       value={value}
       valueColor={problem ? 'warning' : 'success'}
-      control={problem && <TriangleAlert size={18} color={colors.warning} />}
+      control={
+        problem && <TriangleExclamationPoint size={18} color={colors.warning} />
+      }
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleExclamationPoint from 'lucide-react-native/icons/triangle-exclamation-point';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -13,7 +13,7 @@ import { ReadinessProblem } from './ReadinessProblem';
 
 function buildWarning(message) {
   const title = 'Alerts may not wake you';
-  return { icon: TriangleAlert, tone: 'warning', title, message };
+  return { icon: TriangleExclamationPoint, tone: 'warning', title, message };
 }
 
 function describeReadiness({ problemCount, isOnline, testPush }) {

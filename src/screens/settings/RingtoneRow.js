@@ -1,4 +1,4 @@
-import Music from 'lucide-react-native/icons/music';
+import Volume2 from 'lucide-react-native/icons/volume-2';
 import { StyleSheet, Switch, View } from 'react-native';
 import {
   useApplication,
@@ -16,7 +16,7 @@ export function RingtoneRow({ problem }) {
   return (
     <PressableSettingsRow
       role="switch"
-      icon={Music}
+      icon={Volume2}
       label="Ringtone"
       value={problem?.value}
       valueColor="warning"

@@ -1,5 +1,5 @@
 import Clock from 'lucide-react-native/icons/clock';
-import Unlink from 'lucide-react-native/icons/unlink';
+import LinkBroken from 'lucide-react-native/icons/link-broken';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
@@ -42,7 +42,7 @@ export function UnpairSection() {
     <>
       <Card style={styles.card}>
         <PressableSettingsRow
-          icon={Unlink}
+          icon={LinkBroken}
           label={isUnpairing ? 'Unpairing…' : 'Unpair this phone'}
           isDestructive
           isBusy={isUnpairing}
@@ -57,7 +57,7 @@ export function UnpairSection() {
         message="It stops getting alerts, and everything Pagebell saved on it is erased. To pair again, you’ll need a new code."
         confirmButton={{
           label: 'Unpair',
-          icon: Unlink,
+          icon: LinkBroken,
           variant: 'danger',
           onPress: confirmUnpair,
         }}

@@ -1,5 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import TriangleExclamationPoint from 'lucide-react-native/icons/triangle-exclamation-point';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionLayout } from '../../components/ActionLayout';
 import { Button } from '../../components/Button';
@@ -20,7 +20,7 @@ export function CrashScreen({ onRestart }) {
       }
     >
       <EmptyState
-        icon={TriangleAlert}
+        icon={TriangleExclamationPoint}
         tone="danger"
         title={TITLE}
         message="Pagebell couldn’t show this screen. Restart it to get back to your alerts."

@@ -1,5 +1,5 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import Unlink from 'lucide-react-native/icons/unlink';
+import LinkBroken from 'lucide-react-native/icons/link-broken';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -13,7 +13,7 @@ const CONTENT_BY_REASON = {
   },
   unpairedLocally: {
     tone: 'warning',
-    icon: Unlink,
+    icon: LinkBroken,
     title: 'Unpaired on this phone only',
     message: 'Remove this device in your server’s web interface too.',
   },
