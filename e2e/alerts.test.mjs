@@ -79,10 +79,10 @@ test('keeps a drag on its alert when another alert arrives above it', async () =
   await page.mouse.up();
 
   await app.waitForText('Alert acknowledged');
-  const dragged = await server.fetchDetail(ALERT.id);
-  const arrived = await server.fetchDetail('arrival');
-  assert.equal(dragged.alert.status, 'acknowledged');
-  assert.equal(arrived.alert.status, 'triggered');
+  const draggedDetail = await server.fetchDetail(ALERT.id);
+  const arrivalDetail = await server.fetchDetail('arrival');
+  assert.equal(draggedDetail.alert.status, 'acknowledged');
+  assert.equal(arrivalDetail.alert.status, 'triggered');
 });
 
 test('still marks an offline action as not sent after a reload', async () => {

@@ -12,12 +12,12 @@ const OPEN_ALERTS = Array.from({ length: 300 }, (_, index) => ({
 }));
 
 async function openScrolledList() {
-  const context = await openPreview({ openAlerts: OPEN_ALERTS });
-  const getRow = index => context.page.getByTestId(`alert-row-node-${index}`);
+  const preview = await openPreview({ openAlerts: OPEN_ALERTS });
+  const getRow = index => preview.page.getByTestId(`alert-row-node-${index}`);
   for (let index = 0; index <= TARGET_INDEX; index += SCROLL_STEP_ROW_COUNT) {
     await getRow(index).scrollIntoViewIfNeeded();
   }
-  return { ...context, targetRow: getRow(TARGET_INDEX) };
+  return { ...preview, targetRow: getRow(TARGET_INDEX) };
 }
 
 async function triggerBurst({ app, server }) {
@@ -31,18 +31,18 @@ async function triggerBurst({ app, server }) {
 }
 
 test('keeps a scrolled list still when 60 alerts arrive above it', async () => {
-  const context = await openScrolledList();
-  const expectedBox = await context.targetRow.boundingBox();
+  const preview = await openScrolledList();
+  const expectedBox = await preview.targetRow.boundingBox();
 
-  await triggerBurst(context);
+  await triggerBurst(preview);
 
-  assert.deepEqual(await context.targetRow.boundingBox(), expectedBox);
+  assert.deepEqual(await preview.targetRow.boundingBox(), expectedBox);
 });
 
 test('scrolls to the top when "60 new alerts" is pressed', async () => {
-  const context = await openScrolledList();
-  const { app, page } = context;
-  await triggerBurst(context);
+  const preview = await openScrolledList();
+  const { app, page } = preview;
+  await triggerBurst(preview);
 
   await app.pressButton('60 new alerts');
 

@@ -1,7 +1,7 @@
 /**
  * Returns the notification that iOS presents for a push in the background, or
- * null if it presents none. The payload's `aps` dictionary decides; without
- * one, the payload's own fields take its role.
+ * null if it presents none. The content comes from `push.aps`, or from the
+ * top-level fields of `push` when `aps` is absent.
  */
 export function buildRemoteNotification(push) {
   if (!['alert', 'test'].includes(push?.type)) {

@@ -29,7 +29,7 @@ export function createFakeNotifications({
   const responses = createEventSource();
   const postLog = [];
   let badgeCount = 0;
-  let lastPressed = null;
+  let lastPressedNotification = null;
 
   return {
     async display(notification) {
@@ -70,13 +70,14 @@ export function createFakeNotifications({
 
     /** Presses a notification. A repeated call reports the same press again. */
     async respond(id, action) {
-      const notification = [...tray.getNotifications(), lastPressed].find(
-        candidate => candidate?.id === id,
-      );
+      const notification = [
+        ...tray.getNotifications(),
+        lastPressedNotification,
+      ].find(candidate => candidate?.id === id);
       if (!notification) {
         throw new Error(`No displayed notification has id "${id}"`);
       }
-      lastPressed = notification;
+      lastPressedNotification = notification;
       const { kind, alertId, postedAt, push } = notification;
       if (platform === 'ios' || kind !== 'summary') {
         tray.remove(id);

@@ -1,7 +1,7 @@
 import { SEVERITIES } from './alertRecord.mjs';
 
 const MAX_OPEN_ALERT_COUNT = 5000;
-const DEFAULT_PAGE_SIZE = 50;
+export const DEFAULT_PAGE_SIZE = 50;
 
 export const CURSOR_PATTERN = /^(\d+)_(.+)$/s;
 

@@ -3,7 +3,7 @@
 const MAX_TITLE_BYTE_COUNT = 900;
 const MAX_SERVICE_BYTE_COUNT = 200;
 
-// A second sound would cut the ringtone short on iOS.
+// A second sound would interrupt the ringtone on iOS.
 const RINGTONE_WINDOW_MS = 30000;
 const RINGTONE_FILE_NAME = 'ringtone.wav';
 
@@ -86,7 +86,7 @@ function buildTestContent() {
   return { alert: { title: 'Test notification', body } };
 }
 
-// Counts the bytes of `text` as JSON, and cuts between code points.
+// Counts the bytes of `text` as JSON, and truncates at a code point boundary.
 function truncateText(text, maxByteCount) {
   const encoder = new TextEncoder();
   let prefix = '';

@@ -18,12 +18,12 @@ export async function startDevProcess(args = ['--port', '0']) {
   const child = spawn(process.execPath, [START_SCRIPT, ...args], {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exit = once(child, 'exit');
+  const exitPromise = once(child, 'exit');
   process.once('exit', () => child.kill());
 
   async function stop() {
     child.kill('SIGINT');
-    await exit;
+    await exitPromise;
   }
 
   for await (const line of createInterface({ input: child.stdout })) {

@@ -1,20 +1,55 @@
 import { PHONE_FAULTS } from '../phone/phoneFaults';
 
 const SERVER_FAULTS = [
-  { label: '401 revoked', key: 'unauthorized', on: true, off: false },
-  { label: '409 conflict', key: 'conflict', on: true, off: false },
+  {
+    label: '401 revoked',
+    switchName: 'unauthorized',
+    onValue: true,
+    offValue: false,
+  },
+  {
+    label: '409 conflict',
+    switchName: 'conflict',
+    onValue: true,
+    offValue: false,
+  },
   {
     label: '503 outage',
-    key: 'failure',
-    on: { status: 503, pathPattern: '.' },
-    off: null,
+    switchName: 'failure',
+    onValue: { status: 503, pathPattern: '.' },
+    offValue: null,
   },
-  { label: 'Slow replies', key: 'delayMs', on: 3000, off: 0 },
-  { label: 'Drop pushes', key: 'dropPushes', on: true, off: false },
-  { label: 'Assistant 404', key: 'assistantStatus', on: 404, off: null },
-  { label: 'Assistant 501', key: 'assistantStatus', on: 501, off: null },
-  { label: 'Assistant 500', key: 'assistantStatus', on: 500, off: null },
+  { label: 'Slow replies', switchName: 'delayMs', onValue: 3000, offValue: 0 },
+  {
+    label: 'Drop pushes',
+    switchName: 'dropPushes',
+    onValue: true,
+    offValue: false,
+  },
+  {
+    label: 'Assistant 404',
+    switchName: 'assistantStatus',
+    onValue: 404,
+    offValue: null,
+  },
+  {
+    label: 'Assistant 501',
+    switchName: 'assistantStatus',
+    onValue: 501,
+    offValue: null,
+  },
+  {
+    label: 'Assistant 500',
+    switchName: 'assistantStatus',
+    onValue: 500,
+    offValue: null,
+  },
 ];
+
+// fast-deep-equal compares constructors, which differ between the page and its iframe.
+function isJsonEqual(left, right) {
+  return JSON.stringify(left) === JSON.stringify(right);
+}
 
 function Toggle({ label, isOn, onChange }) {
   return (
@@ -47,16 +82,16 @@ export function PhoneFaultToggles({ state, onRun }) {
 export function ServerFaultToggles({ state, onRun }) {
   return (
     <div className="toggles">
-      {SERVER_FAULTS.map(({ label, key, on, off }) => (
+      {SERVER_FAULTS.map(({ label, switchName, onValue, offValue }) => (
         <Toggle
           key={label}
           label={label}
-          isOn={
-            JSON.stringify(state.serverSwitches[key]) === JSON.stringify(on)
-          }
+          isOn={isJsonEqual(state.serverSwitches[switchName], onValue)}
           onChange={isOn =>
             onRun(controls =>
-              controls.setServerSwitches({ [key]: isOn ? on : off }),
+              controls.setServerSwitches({
+                [switchName]: isOn ? onValue : offValue,
+              }),
             )
           }
         />

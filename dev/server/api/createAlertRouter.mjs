@@ -1,5 +1,5 @@
 import express from 'express';
-import { CURSOR_PATTERN } from '../alertQueries.mjs';
+import { CURSOR_PATTERN, DEFAULT_PAGE_SIZE } from '../alertQueries.mjs';
 import { composeAnswer } from '../composeAnswer.mjs';
 import { RESPONDER, TEAMMATE } from '../testLogins.mjs';
 import { sendError } from './sendError.mjs';
@@ -24,7 +24,7 @@ const validateAssistantBody = validateRequest('body', {
 
 export function createAlertRouter({ alertStore, pushSender, switches }) {
   function listAlerts(request, response) {
-    const { status, since, limit = 50, cursor } = request.query;
+    const { status, since, limit = DEFAULT_PAGE_SIZE, cursor } = request.query;
     response.json(
       status === 'open'
         ? alertStore.listOpenAlerts()
