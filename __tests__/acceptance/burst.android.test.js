@@ -3,8 +3,8 @@ import { launchApplication } from '../support/launchApplication';
 import { renderApp } from '../support/renderApp';
 import {
   countListRequests,
-  describeBurstOutcome,
   findAllRows,
+  getBurstOutcome,
   triggerBurst,
 } from './support/burst';
 import { startPairedApp, terminateApp } from './support/startApp';
@@ -29,7 +29,7 @@ async function silenceCallAfterBurst({ phone, waitForPushHandlers }) {
 }
 
 // Offline, the rows can come only from what the burst stored.
-function foregroundOffline(phone) {
+function enterForegroundOffline(phone) {
   phone.network.setOnline(false);
   phone.appState.setForeground(true);
 }
@@ -41,11 +41,9 @@ test('coalesces a burst of five in the background', async () => {
 
   await triggerBurst(app.server);
   await silenceCallAfterBurst(app);
-  foregroundOffline(app.phone);
+  enterForegroundOffline(app.phone);
 
-  expect(describeBurstOutcome(app, initialRequestCount)).toEqual(
-    EXPECTED_OUTCOME,
-  );
+  expect(getBurstOutcome(app, initialRequestCount)).toEqual(EXPECTED_OUTCOME);
   expect(await findAllRows()).toHaveLength(5);
 });
 
@@ -62,11 +60,9 @@ test('coalesces a burst of five that starts the process', async () => {
   });
   await burst;
   await silenceCallAfterBurst(app);
-  foregroundOffline(phone);
+  enterForegroundOffline(phone);
   await renderApp({ application, phone });
 
-  expect(describeBurstOutcome(app, initialRequestCount)).toEqual(
-    EXPECTED_OUTCOME,
-  );
+  expect(getBurstOutcome(app, initialRequestCount)).toEqual(EXPECTED_OUTCOME);
   expect(await findAllRows()).toHaveLength(5);
 });

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import {
   countListRequests,
-  describeBurstOutcome,
   findAllRows,
+  getBurstOutcome,
   triggerBurst,
 } from './support/burst';
 import { findButton } from './support/interactions';
@@ -17,7 +17,7 @@ test('coalesces a burst of five in the foreground', async () => {
   await app.user.press(await findButton('Silence'));
   await app.waitForPushHandlers();
 
-  expect(describeBurstOutcome(app, initialRequestCount)).toEqual({
+  expect(getBurstOutcome(app, initialRequestCount)).toEqual({
     groupTitles: ['5 new alerts'],
     ringCount: 1,
     listRequestCount: 1,

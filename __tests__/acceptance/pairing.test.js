@@ -75,20 +75,35 @@ describe('refused camera permission', () => {
   });
 });
 
-test('refuses a used token and stores nothing', async () => {
-  const { server, phone, user } = await startFreshApp();
-  const { url, token } = server.controls.issuePairingToken();
-  const otherApplication = await launchApplication({
-    phone: createFakePhone({ platform: Platform.OS }),
-    caCertificate: server.caCertificate,
+describe('a used token', () => {
+  async function submitUsedToken() {
+    const { server, phone, user } = await startFreshApp();
+    const { url, token } = server.controls.issuePairingToken();
+    const otherApplication = await launchApplication({
+      phone: createFakePhone({ platform: Platform.OS }),
+      caCertificate: server.caCertificate,
+    });
+    await otherApplication.pair({ serverUrl: url, token });
+    await submitPairingForm(user, { url, token });
+    return { phone };
+  }
+
+  test('is refused', async () => {
+    await submitUsedToken();
+
+    expect(
+      await screen.findByText('Token invalid or expired'),
+    ).toBeOnTheScreen();
   });
-  await otherApplication.pair({ serverUrl: url, token });
 
-  await submitPairingForm(user, { url, token });
+  test('leaves the keychain and the storage empty', async () => {
+    const { phone } = await submitUsedToken();
 
-  expect(await screen.findByText('Token invalid or expired')).toBeOnTheScreen();
-  expect(await phone.keychain.readConnection()).toBeNull();
-  expect(phone.storage.getEntries()).toEqual({});
+    await screen.findByText('Token invalid or expired');
+
+    expect(await phone.keychain.readConnection()).toBeNull();
+    expect(phone.storage.getEntries()).toEqual({});
+  });
 });
 
 test('reports a certificate that the phone does not trust', async () => {

@@ -47,17 +47,20 @@ function sendRequest({ status, headers, url = REQUEST_URL, text, errorText }) {
   });
 }
 
-test('sends a bearer token, with a 15 s timeout and no cache or cookies', async () => {
+test.each([
+  ['the full URL', { url: REQUEST_URL }],
+  ['a bearer token', { headers: { authorization: 'Bearer secret' } }],
+  ['caching disabled', { headers: { 'cache-control': 'no-store' } }],
+  ['a 15 s timeout', { timeoutMs: 15_000 }],
+  ['cookies disabled', { withCredentials: false }],
+])('sends a request with %s', async (_, expectedOptions) => {
   await sendRequest({ status: 204 });
 
   const [, , url, headers, , , , timeoutMs, , withCredentials] =
     mockSendRequest.mock.lastCall;
-  expect({ url, headers, timeoutMs, withCredentials }).toMatchObject({
-    url: REQUEST_URL,
-    headers: { authorization: 'Bearer secret', 'cache-control': 'no-store' },
-    timeoutMs: 15_000,
-    withCredentials: false,
-  });
+  expect({ url, headers, timeoutMs, withCredentials }).toMatchObject(
+    expectedOptions,
+  );
 });
 
 test('parses a JSON body', async () => {

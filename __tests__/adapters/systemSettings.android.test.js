@@ -40,14 +40,14 @@ describe('readStatus', () => {
   });
 
   test.each([
-    { canBypass: false, expected: true },
-    { canBypass: true, expected: false },
+    { isBypassAllowed: false, expected: true },
+    { isBypassAllowed: true, expected: false },
   ])(
-    'reports Do Not Disturb as blocking: $expected when the channel can bypass it: $canBypass',
-    async ({ canBypass, expected }) => {
+    'reports Do Not Disturb as blocking: $expected when the channel can bypass it: $isBypassAllowed',
+    async ({ isBypassAllowed, expected }) => {
       PagebellSystem.getSoundStatus.mockResolvedValue({
         isDoNotDisturbOn: true,
-        canCallChannelBypassDoNotDisturb: canBypass,
+        canCallChannelBypassDoNotDisturb: isBypassAllowed,
       });
 
       const status = await systemSettings.readStatus();

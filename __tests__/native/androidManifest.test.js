@@ -30,11 +30,11 @@ test('declares only app classes that exist', () => {
 });
 
 test('requests only the permissions in use', () => {
-  const requested = manifest['uses-permission'].filter(
+  const requestedPermissions = manifest['uses-permission'].filter(
     ({ node }) => node !== 'remove',
   );
 
-  expect(getNames(requested)).toEqual([
+  expect(getNames(requestedPermissions)).toEqual([
     'android.permission.ACCESS_LOCAL_NETWORK',
     'android.permission.ACCESS_NETWORK_STATE',
     'android.permission.ACCESS_NOTIFICATION_POLICY',

@@ -13,10 +13,10 @@ export function countListRequests(server) {
   return requestLog.filter(({ path }) => path === '/alerts?status=open').length;
 }
 
-export function describeBurstOutcome({ phone, server }, initialRequestCount) {
-  const displayed = phone.notifications.getDisplayed();
+export function getBurstOutcome({ phone, server }, initialRequestCount) {
+  const notifications = phone.notifications.getDisplayed();
   return {
-    groupTitles: displayed
+    groupTitles: notifications
       .filter(({ kind }) => kind === 'summary')
       .map(({ title }) => title),
     ringCount: phone.getDeviceState().ringCount,

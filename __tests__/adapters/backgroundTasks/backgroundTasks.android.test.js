@@ -12,8 +12,8 @@ const backgroundTasks = createBackgroundTasks({ onError: jest.fn() });
 backgroundTasks.onRetry(onRetry);
 let nativeCalls;
 
-function startJob({ timeout = false } = {}) {
-  return startHeadlessTask('BackgroundFetch', { taskId, timeout });
+function startJob({ hasTimedOut = false } = {}) {
+  return startHeadlessTask('BackgroundFetch', { taskId, timeout: hasTimedOut });
 }
 
 beforeEach(() => {
@@ -78,7 +78,7 @@ test('schedules the job again after a run times out', async () => {
   onRetry.mockReturnValue(new Promise(() => {}));
   await startJob();
 
-  await startJob({ timeout: true });
+  await startJob({ hasTimedOut: true });
 
   expect(nativeCalls).toEqual(['finish', 'scheduleTask']);
 });

@@ -15,7 +15,7 @@ const EVENT_NAME = 'app.notifee.notification-event';
 const { getInitialNotification } = nativeModules.NotifeeApiModule;
 let unsubscribe;
 
-async function subscribe() {
+async function subscribeToResponses() {
   const onResponse = jest.fn();
   const onError = jest.fn();
   unsubscribe = createNotifications({ onError }).onResponse(onResponse);
@@ -50,7 +50,7 @@ test.each([
   ['foreground', emitForegroundEvent],
   ['background', emitBackgroundEvent],
 ])('reports Acknowledge pressed in the %s', async (appState, emitEvent) => {
-  const { onResponse } = await subscribe();
+  const { onResponse } = await subscribeToResponses();
   const notification = await displayNotification({ postedAt: 1000 });
 
   await emitEvent(buildPressEvent(notification, 'acknowledge'));
@@ -67,7 +67,7 @@ test('reports a cold-start tap and its event as the same response', async () => 
   const event = buildPressEvent(await displayNotification({ postedAt: 1000 }));
   getInitialNotification.mockResolvedValue(event.detail);
 
-  const { onResponse } = await subscribe();
+  const { onResponse } = await subscribeToResponses();
   await emitBackgroundEvent(event);
 
   const expected = expect.objectContaining({ responseId: 'a-1:1000:open' });
@@ -78,13 +78,13 @@ test('ignores an initial notification replayed from an activity intent', async (
   const notification = await displayNotification();
   getInitialNotification.mockResolvedValue({ notification });
 
-  const { onResponse } = await subscribe();
+  const { onResponse } = await subscribeToResponses();
 
   expect(onResponse).not.toHaveBeenCalled();
 });
 
 test('includes the payload of a remote notification', async () => {
-  const { onResponse } = await subscribe();
+  const { onResponse } = await subscribeToResponses();
   const push = { type: 'alert', pushId: 'p-1', alertId: 'a-1' };
 
   await emitBackgroundEvent(
@@ -103,7 +103,7 @@ test.each([
 ])(
   'reports $expected for $kind dismissed after $elapsedMs of 60000 ms',
   async ({ kind, elapsedMs, expected }) => {
-    const { onResponse } = await subscribe();
+    const { onResponse } = await subscribeToResponses();
     const notification = await displayNotification({ kind, timeoutMs: 60000 });
 
     jest.advanceTimersByTime(elapsedMs);
@@ -115,7 +115,7 @@ test.each([
 );
 
 test('ignores an event that has no notification', async () => {
-  const { onResponse } = await subscribe();
+  const { onResponse } = await subscribeToResponses();
 
   await emitBackgroundEvent({
     type: EventType.APP_BLOCKED,
@@ -126,7 +126,7 @@ test('ignores an event that has no notification', async () => {
 });
 
 test('reports an error from the callback', async () => {
-  const { onResponse, onError } = await subscribe();
+  const { onResponse, onError } = await subscribeToResponses();
   const error = new Error('Callback failed');
   onResponse.mockRejectedValue(error);
 

@@ -128,13 +128,20 @@ describe('onMessage', () => {
     expect(notifyTaskFinished).toHaveBeenCalledWith(HEADLESS_TASK_ID);
   });
 
-  test('reports a callback error and still ends the headless task', async () => {
+  test('reports an error from the callback', async () => {
     const error = new Error('Callback failed');
     onMessage.mockRejectedValue(error);
 
     await emitPushEvent({ type: 'message', payload: '{}' });
 
     expect(onError).toHaveBeenCalledWith(error);
+  });
+
+  test('ends the headless task when the callback rejects', async () => {
+    onMessage.mockRejectedValue(new Error('Callback failed'));
+
+    await emitPushEvent({ type: 'message', payload: '{}' });
+
     expect(notifyTaskFinished).toHaveBeenCalledWith(HEADLESS_TASK_ID);
   });
 });

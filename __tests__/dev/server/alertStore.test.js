@@ -36,7 +36,7 @@ describe('open list', () => {
 });
 
 describe('resolved list', () => {
-  test('leaves out alerts resolved before `since`', () => {
+  test('excludes alerts resolved before `since`', () => {
     const store = createFilledStore([
       buildResolvedAlert('old', 1),
       buildResolvedAlert('new', 3),

@@ -9,10 +9,10 @@ const DEVICE_BODY = {
   ringEnabled: true,
 };
 const EMPTY_BODY_SCHEMA = { const: '' };
-const revoked = { switches: { unauthorized: true } };
-const assistantBody = { alertId: 'disk' };
+const REVOKED_SETUP = { switches: { unauthorized: true } };
+const ASSISTANT_BODY = { alertId: 'disk' };
 
-// [operation, expected status, how to provoke it]
+// [operation, expectedStatus, setup]
 const REPLY_CASES = [
   ['GET /version', 200, {}],
   ['POST /pair', 201, { pairing: {} }],
@@ -20,39 +20,39 @@ const REPLY_CASES = [
   ['POST /pair', 401, { pairing: { token: 'unknown' } }],
   ['PUT /device', 204, { body: DEVICE_BODY }],
   ['PUT /device', 400, { body: {} }],
-  ['PUT /device', 401, revoked],
+  ['PUT /device', 401, REVOKED_SETUP],
   ['DELETE /device', 204, {}],
-  ['DELETE /device', 401, revoked],
+  ['DELETE /device', 401, REVOKED_SETUP],
   ['POST /device/test-push', 202, {}],
-  ['POST /device/test-push', 401, revoked],
+  ['POST /device/test-push', 401, REVOKED_SETUP],
   ['POST /device/test-push', 409, { device: { pushToken: null } }],
   ['GET /alerts', 200, { params: { status: 'open' } }],
   ['GET /alerts', 400, { params: { status: 'resolved', cursor: 'x' } }],
-  ['GET /alerts', 401, revoked],
+  ['GET /alerts', 401, REVOKED_SETUP],
   ['GET /alerts/{alertId}', 200, {}],
-  ['GET /alerts/{alertId}', 401, revoked],
+  ['GET /alerts/{alertId}', 401, REVOKED_SETUP],
   ['GET /alerts/{alertId}', 404, { alertId: 'unknown' }],
   ['POST /alerts/{alertId}/acknowledge', 200, {}],
-  ['POST /alerts/{alertId}/acknowledge', 401, revoked],
+  ['POST /alerts/{alertId}/acknowledge', 401, REVOKED_SETUP],
   ['POST /alerts/{alertId}/acknowledge', 404, { alertId: 'unknown' }],
   ['POST /alerts/{alertId}/acknowledge', 409, { switches: { conflict: true } }],
   ['POST /alerts/{alertId}/resolve', 200, { body: { note: '🔥'.repeat(500) } }],
   ['POST /alerts/{alertId}/resolve', 400, { body: { note: 'x'.repeat(501) } }],
-  ['POST /alerts/{alertId}/resolve', 401, revoked],
+  ['POST /alerts/{alertId}/resolve', 401, REVOKED_SETUP],
   ['POST /alerts/{alertId}/resolve', 404, { alertId: 'unknown' }],
   ['POST /alerts/{alertId}/resolve', 409, { switches: { conflict: true } }],
-  ['POST /assistant', 200, { body: assistantBody }],
+  ['POST /assistant', 200, { body: ASSISTANT_BODY }],
   ['POST /assistant', 400, {}],
-  ['POST /assistant', 401, revoked],
+  ['POST /assistant', 401, REVOKED_SETUP],
   [
     'POST /assistant',
     404,
-    { body: assistantBody, switches: { assistantStatus: 404 } },
+    { body: ASSISTANT_BODY, switches: { assistantStatus: 404 } },
   ],
   [
     'POST /assistant',
     501,
-    { body: assistantBody, switches: { assistantStatus: 501 } },
+    { body: ASSISTANT_BODY, switches: { assistantStatus: 501 } },
   ],
 ];
 

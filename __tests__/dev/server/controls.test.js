@@ -84,7 +84,7 @@ describe('switches', () => {
     expect((await api.get('/alerts?status=open')).status).toBe(200);
   });
 
-  test('delayMs holds back the reply', async () => {
+  test('delayMs delays the reply', async () => {
     const { server, api } = await startPairedServer();
 
     server.controls.setSwitches({ delayMs: 3600000 });
@@ -104,17 +104,22 @@ describe('switches', () => {
 });
 
 describe('samples', () => {
-  test('are 10 open alerts and 130 resolved within 7 days', async () => {
+  test('include 10 open alerts', async () => {
+    const { alertStore } = await startDevServer();
+
+    expect(alertStore.listOpenAlerts().totalCount).toBe(10);
+  });
+
+  test('include 130 alerts resolved within 7 days', async () => {
     const { alertStore } = await startDevServer();
     const since = new Date(Date.now() - WEEK_MS).toISOString();
 
-    expect(alertStore.listOpenAlerts().totalCount).toBe(10);
     expect(
       alertStore.listResolvedAlerts({ since, limit: 200 }).alerts,
     ).toHaveLength(130);
   });
 
-  test('give way to the `alerts` option after a reset too', async () => {
+  test('are replaced by the `alerts` option after a reset too', async () => {
     const { server } = await startPairedServer();
     await server.controls.triggerAlerts();
 

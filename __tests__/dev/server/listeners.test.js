@@ -29,10 +29,15 @@ describe('the server certificate', () => {
     );
   });
 
-  test('has the usage and the lifetime that iOS requires', async () => {
-    const { keyUsage, validFrom, validTo } = await generateLanCertificate();
+  test('has the key usage that iOS requires', async () => {
+    const { keyUsage } = await generateLanCertificate();
 
     expect(keyUsage).toEqual([SERVER_AUTH_OID]);
+  });
+
+  test('has a validity period that iOS accepts', async () => {
+    const { validFrom, validTo } = await generateLanCertificate();
+
     expect(Date.parse(validTo) - Date.parse(validFrom)).toBeLessThanOrEqual(
       825 * DAY_MS,
     );

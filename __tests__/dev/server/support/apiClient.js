@@ -29,7 +29,11 @@ export async function pairDevice(server, overrides) {
   const { data } = await createApiClient(server).post('/pair', body);
   const { deviceId, accessToken } = data;
   const pushes = [];
-  server.onPush(push => push.deviceId === deviceId && pushes.push(push));
+  server.onPush(push => {
+    if (push.deviceId === deviceId) {
+      pushes.push(push);
+    }
+  });
   return {
     deviceId,
     accessToken,
